@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, sizes, space } from '../../constants/theme';
+import { t } from '../../i18n';
+import { Badge } from './Badge';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MAX_COUNT = 999;
+
+interface Props<Value extends string> {
+  segments: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segments<Value extends string>({
+  segments,
+  value: current,
+  onChange,
+}: Props<Value>): ReactNode {
+  return (
+    <View role="tablist" style={styles.track}>
+      {segments.map(({ value, label, count = 0 }) => (
+        <Touchable
+          key={value}
+          role="tab"
+          aria-selected={value === current}
+          aria-label={count > 0 ? t('common.withCount', { label, amount: count }) : label}
+          onPress={() => onChange(value)}
+          style={[styles.segment, value === current && styles.selected]}
+        >
+          <Text preset="label" color={value === current ? 'teal' : 'textSoft'} centered>
+            {label}
+          </Text>
+          <Badge count={count} max={MAX_COUNT} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.whiteWash,
+  },
+  segment: {
+    flex: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: space.xs,
+    borderRadius: radius.sm,
+  },
+  selected: { backgroundColor: colors.whiteSelected },
+});

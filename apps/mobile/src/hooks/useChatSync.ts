@@ -1,0 +1,3 @@
+export function useChatSync(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function useChatsBadge(): number {
+  return 0;
+}

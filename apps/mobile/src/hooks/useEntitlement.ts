@@ -1,0 +1,6 @@
+import type { Entitlement } from '@td/core/rules/entitlement';
+import { useMe } from './useMe';
+
+export function useEntitlement(): Entitlement {
+  return useMe().entitlement;
+}

@@ -1,0 +1,3 @@
+export function useFlirtNotices(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function useFlirtsBadge(): number {
+  return 0;
+}

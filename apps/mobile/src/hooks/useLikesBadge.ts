@@ -1,0 +1,3 @@
+export function useLikesBadge(): number {
+  return 0;
+}

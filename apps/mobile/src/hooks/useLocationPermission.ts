@@ -1,0 +1,3 @@
+export function useLocationPermission(): { granted: boolean | undefined } {
+  return { granted: undefined };
+}

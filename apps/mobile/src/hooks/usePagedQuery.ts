@@ -1,0 +1,90 @@
+import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { Page } from '@td/core/api/shapes';
+import { useMemo } from 'react';
+import { queryClient } from '../services/queryClient';
+
+type Cursor = string | undefined;
+type ItemOf<P extends Page<unknown>> = P['items'][number];
+
+interface Options<P extends Page<unknown>> {
+  queryKey: QueryKey;
+  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<P>;
+  /** Define it outside the component, so that the items keep their identity. */
+  keyOf: (item: ItemOf<P>) => string;
+  enabled?: boolean;
+  staleTime?: number;
+  gcTime?: number;
+  refetchInterval?: number | false;
+}
+
+export interface Paged<Item> {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  /** `offline` and `failed` mean that there is nothing to show yet. */
+  status: 'loading' | 'offline' | 'failed' | 'ready';
+  error: Error | null;
+  nextPage: 'none' | 'available' | 'loading' | 'offline' | 'failed';
+  loadMore: () => void;
+  /** Starts again from the first page. Rejects if that fails, and keeps what is loaded. */
+  refresh: () => Promise<void>;
+}
+
+/** A cursor-paged list. `firstPage` carries whatever else the route sends, such as a count. */
+export function usePagedQuery<P extends Page<unknown>>({
+  fetchPage,
+  keyOf,
+  ...options
+}: Options<P>): Paged<ItemOf<P>> & { firstPage: P | undefined } {
+  const query = useInfiniteQuery({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined as Cursor,
+    getNextPageParam: (page: P) => page.nextCursor ?? undefined,
+  });
+  const pages = query.data?.pages;
+
+  // An item that moved between two requests can arrive on both pages.
+  const items = useMemo(() => {
+    const all = pages?.flatMap((page): ItemOf<P>[] => page.items) ?? [];
+    return [...new Map(all.map((item) => [keyOf(item), item])).values()];
+  }, [pages, keyOf]);
+
+  const pending = (failed: boolean): 'offline' | 'failed' | undefined => {
+    if (query.isPaused) return 'offline';
+    return failed && !query.isFetching ? 'failed' : undefined;
+  };
+  const moreToCome = query.isFetching ? 'loading' : 'available';
+
+  return {
+    items,
+    keyOf,
+    firstPage: pages?.[0],
+    status: pages ? 'ready' : (pending(query.isError) ?? 'loading'),
+    error: query.error,
+    nextPage: query.hasNextPage ? (pending(query.isFetchNextPageError) ?? moreToCome) : 'none',
+    loadMore: () => {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    refresh: async () => {
+      if (!pages) {
+        await query.refetch();
+        return;
+      }
+      const first = await fetchPage(undefined, new AbortController().signal);
+      await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
+      queryClient.setQueryData(options.queryKey, { pages: [first], pageParams: [undefined] });
+    },
+  };
+}
+
+/** Changes every loaded page of the paged lists whose keys start with `queryKey`. */
+export function editPages<P extends Page<unknown>>(
+  queryKey: QueryKey,
+  edit: (page: P, index: number) => P,
+): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const data = query.state.data as Partial<InfiniteData<P>> | undefined;
+    // Not `setQueryData`, which would also mark a stale list as fresh.
+    if (data?.pages) query.setState({ data: { ...data, pages: data.pages.map(edit) } });
+  }
+}

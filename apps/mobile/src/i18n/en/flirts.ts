@@ -1,0 +1,1 @@
+export const flirts = {} as const;

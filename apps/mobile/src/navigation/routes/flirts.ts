@@ -1,0 +1,6 @@
+import { FlirtsScreen } from '../../screens/flirts/FlirtsScreen';
+import { useIsMember } from '../stages';
+
+export const flirtsRoutes = {
+  Flirts: { screen: FlirtsScreen, if: useIsMember, linking: 'flirts' },
+};

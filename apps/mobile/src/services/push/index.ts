@@ -1,0 +1,3 @@
+export function scheduleReminder(_at: Date): Promise<boolean> {
+  return Promise.resolve(false);
+}

@@ -1,0 +1,5 @@
+export type Perk = 'likes' | 'undo' | 'flirts' | 'chat' | 'private' | 'ads';
+
+export function openUpgrade(_perk: Perk, _onPurchased?: () => void): void {
+  return;
+}

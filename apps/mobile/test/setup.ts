@@ -1,0 +1,50 @@
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup } from '@testing-library/react-native';
+import { queryClient } from '../src/services/queryClient';
+import { signOut } from '../src/store/session';
+import { server } from './server';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+// The real icons load their font, and render again, after a test has ended.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+// Nothing has a size in Jest, and a list that has none renders no items.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+
+const defaults = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...defaults.queries, retry: false, gcTime: Infinity },
+  mutations: { ...defaults.mutations, gcTime: Infinity },
+});
+
+beforeEach(() => server.reset());
+
+afterEach(async () => {
+  cleanup();
+  await signOut();
+  onlineManager.setOnline(true);
+});
