@@ -87,7 +87,12 @@ export default defineConfig(
       ],
     },
   },
-  { files: TESTS, extends: [typescript.configs.recommended] },
+  {
+    files: TESTS,
+    extends: [typescript.configs.recommended],
+    // Playwright reads a fixture's needs from its first parameter, even when it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['packages/core/src/**'],
     ignores: TESTS,

@@ -1,0 +1,82 @@
+/** Who sees whom. Every list, profile, photo, swipe, flirt and chat is guarded from here. */
+import { identityBit } from '@td/core/rules/identity';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import type { Member } from '../../platform/http/caller';
+
+export type Viewer = Pick<Member, 'id' | 'genderIdentity'>;
+
+/** Where a query finds the member who is looked at: in `profiles`, or in an index of it. */
+export interface MemberColumns {
+  id: Expression<unknown>;
+  interestMask: Expression<unknown>;
+  privateUntil: Expression<unknown>;
+}
+
+const PROFILE: MemberColumns = {
+  id: sql.ref('profiles.userId'),
+  interestMask: sql.ref('profiles.interestMask'),
+  privateUntil: sql.ref('profiles.privateUntil'),
+};
+
+/** A subquery with the `id` of everyone whom a block or an unmatch, by either side, keeps apart. */
+export function estrangedFrom(viewerId: string): RawBuilder<{ id: string }> {
+  return sql`(
+    select blocked as id from blocks where blocker = ${viewerId}
+    union all select blocker from blocks where blocked = ${viewerId}
+    union all select user_b from matches where unmatched and user_a = ${viewerId}
+    union all select user_a from matches where unmatched and user_b = ${viewerId}
+  )`;
+}
+
+export function isEstranged(viewerId: string, memberId: Expression<unknown>): RawBuilder<SqlBool> {
+  return sql`exists (select from ${estrangedFrom(viewerId)} estranged where estranged.id = ${memberId})`;
+}
+
+// "offset 0" keeps each of these a probe for one pair. Without it the planner may read all of the
+// viewer's likes or flirts into a hash table first, which is slow for the most popular members.
+function hasLiked(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from swipes their_like where their_like.in_force and their_like.decision = 'like'
+      and their_like.from_user = ${member.id} and their_like.to_user = ${viewer.id} offset 0
+  )`;
+}
+
+function hasReachedOut(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
+  return sql`(${hasLiked(member, viewer)} or exists (
+    select from flirts their_flirt
+    where their_flirt.from_user = ${member.id} and their_flirt.to_user = ${viewer.id} offset 0
+  ) or exists (
+    select from conversation_sides their_side where their_side.last_sent_at is not null
+      and their_side.user_id = ${member.id} and their_side.other_id = ${viewer.id} offset 0
+  ))`;
+}
+
+function isInterestedIn(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
+  return sql`${member.interestMask} & ${identityBit(viewer.genderIdentity)}::smallint <> 0`;
+}
+
+function isPublic(member: MemberColumns, now: Date): RawBuilder<SqlBool> {
+  return sql`(${member.privateUntil} is null or ${member.privateUntil} <= ${now})`;
+}
+
+/** Whether the viewer can see the member in a query's `profiles` and `users`. */
+export function canSee(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
+  return sql`(
+    users.status = 'active' and profiles.onboarded and ${PROFILE.id} <> ${viewer.id}
+    and not ${isEstranged(viewer.id, PROFILE.id)}
+    and ((${isInterestedIn(PROFILE, viewer)} and ${isPublic(PROFILE, now)})
+      or ${hasReachedOut(PROFILE, viewer)})
+  )`;
+}
+
+/**
+ * The stricter rule of Matches, Quick Match and Who's Online, for an index that holds only active,
+ * onboarded members. It meets many rows, so the estranged are gathered once.
+ */
+export function canDiscover(viewer: Viewer, member: MemberColumns, now: Date): RawBuilder<SqlBool> {
+  return sql`(
+    ${isInterestedIn(member, viewer)} and ${member.id} <> ${viewer.id}
+    and (${isPublic(member, now)} or ${hasLiked(member, viewer)})
+    and ${member.id} not in ${estrangedFrom(viewer.id)}
+  )`;
+}

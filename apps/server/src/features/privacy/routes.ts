@@ -1,0 +1,4 @@
+import type { Router } from '../../platform/http/router';
+import type { Parts } from '../../platform/platform';
+
+export function privacyRoutes(_route: Router, _parts: Parts<'db'>): void {}

@@ -1,0 +1,38 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './database';
+import { platform } from './migrations/001-platform';
+import { accounts } from './migrations/002-accounts';
+import { profiles } from './migrations/003-profiles';
+import { billing } from './migrations/004-billing';
+import { safety } from './migrations/005-safety';
+import { likes } from './migrations/006-likes';
+import { flirts } from './migrations/007-flirts';
+import { chat } from './migrations/008-chat';
+import { discovery } from './migrations/009-discovery';
+
+/** Forward only: a released script is never edited, and a change is a new one at the end. */
+const SCRIPTS = {
+  '001-platform': platform,
+  '002-accounts': accounts,
+  '003-profiles': profiles,
+  '004-billing': billing,
+  '005-safety': safety,
+  '006-likes': likes,
+  '007-flirts': flirts,
+  '008-chat': chat,
+  '009-discovery': discovery,
+};
+
+const migrations = Object.fromEntries(
+  Object.entries(SCRIPTS).map(([name, script]): [string, Migration] => [
+    name,
+    { up: async (db) => void (await sql.raw(script).execute(db)) },
+  ]),
+);
+
+/** Runs in one transaction under a lock, so servers that start together migrate once. */
+export async function migrate(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
+}

@@ -1,0 +1,33 @@
+export const chat = `
+create table conversations (
+  id uuid primary key default gen_random_uuid(),
+  user_a uuid not null references users on delete cascade,
+  user_b uuid not null references users on delete cascade,
+  unique (user_a, user_b),
+  check (user_a < user_b)
+);
+create index conversations_by_second on conversations (user_b);
+
+-- One row for each of a conversation's two members.
+create table conversation_sides (
+  conversation_id uuid not null references conversations on delete cascade,
+  user_id uuid not null,
+  other_id uuid not null,
+  last_sent_at timestamptz,
+  primary key (conversation_id, user_id),
+  unique (user_id, other_id)
+);
+
+create table messages (
+  id uuid primary key default gen_random_uuid(),
+  conversation_id uuid not null references conversations on delete cascade,
+  position integer not null,
+  sender_id uuid not null,
+  client_id text not null,
+  body text not null,
+  created_at timestamptz not null,
+  read_at timestamptz,
+  unique (conversation_id, position),
+  unique (sender_id, client_id)
+);
+`;

@@ -1,0 +1,1 @@
+export const discovery = `select 1`;

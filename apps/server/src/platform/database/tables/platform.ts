@@ -1,0 +1,4 @@
+export interface PlatformTables {
+  rateLimits: { key: string; uses: number; endsAt: Date };
+  jobTurns: { name: string; dueAt: Date };
+}

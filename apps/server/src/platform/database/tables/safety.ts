@@ -1,0 +1,3 @@
+export interface SafetyTables {
+  blocks: { blocker: string; blocked: string; createdAt: Date };
+}

@@ -1,0 +1,37 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../refusal';
+import { isLoopback, type Settings } from '../settings';
+
+/** Browser-side defences, and the check that keeps a local server local. */
+export async function protect(server: FastifyInstance, settings: Settings): Promise<void> {
+  await server.register(helmet, {
+    strictTransportSecurity: settings.PUBLIC_URL !== undefined,
+    // Platform sign-in answers through a pop-up.
+    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'none'"],
+        scriptSrc: ["'self'"],
+        // React Native for the web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        fontSrc: ["'self'"],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        baseUri: ["'none'"],
+        formAction: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    // A web page can point its own name at 127.0.0.1, but it cannot change the Host header.
+    const isStranger = settings.loopbackOnly && !isLoopback(request.hostname);
+    done(
+      isStranger ? new Refusal('forbidden', 'This server answers only on localhost.') : undefined,
+    );
+  });
+}

@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { Events } from './events/events';
+import type { FileStore } from './files/file-store';
+import type { Jobs } from './jobs';
+import type { SharedLimits } from './limits';
+import type { Mailer } from './mail/mailer';
+import type { Secrets } from './secrets';
+import type { Settings } from './settings';
+
+/** What features stand on. */
+export interface Platform {
+  settings: Settings;
+  db: Database;
+  clock: Clock;
+  secrets: Secrets;
+  events: Events;
+  files: FileStore;
+  mailer: Mailer;
+  limits: SharedLimits;
+  jobs: Jobs;
+  log: Logger;
+}
+
+/** The parts that one function needs, as in `Parts<'db' | 'clock'>`. */
+export type Parts<Name extends keyof Platform> = Pick<Platform, Name>;
