@@ -46,6 +46,9 @@ export const test = base.extend<Fixtures, { db: Database }>({
       const { refreshToken } = await startSession(server, member.id);
       const cookie = { name: REFRESH_COOKIE, value: refreshToken, httpOnly: true };
       await page.context().addCookies([{ ...cookie, domain: '127.0.0.1', path: '/auth' }]);
+      // The app resumes only a sign-in that it has noted, so signing out works offline too.
+      await page.goto('/health');
+      await page.evaluate((id) => localStorage.setItem('userId', JSON.stringify(id)), member.id);
       await page.goto(`/app/${path}`);
     }),
 

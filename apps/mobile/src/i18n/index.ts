@@ -42,4 +42,4 @@ void i18n.init({
 });
 
 /** The language is chosen once, at start, so this needs no hook. */
-export const t = i18n.t.bind(i18n) as typeof i18n.t;
+export const { t } = i18n;

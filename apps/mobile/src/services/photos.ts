@@ -27,5 +27,5 @@ export function photoQuery(path: string): UseQueryOptions<string> {
 }
 
 export function prefetchPhoto(path: string): void {
-  void queryClient.prefetchQuery(photoQuery(path));
+  queryClient.query(photoQuery(path)).catch(() => undefined);
 }

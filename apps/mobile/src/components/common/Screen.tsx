@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ interface Props extends HeaderProps {
 
 export function Screen({ layout = 'scroll', footer, wide, children, ...header }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = use(TabBarLayoutContext) !== undefined;
   const bleeds = layout === 'bleed';
   const frame = {
     maxWidth: wide ? sizes.wideColumn : sizes.column,
