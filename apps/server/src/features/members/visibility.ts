@@ -18,13 +18,18 @@ const PROFILE: MemberColumns = {
   privateUntil: sql.ref('profiles.privateUntil'),
 };
 
+/** What the viewer cannot lift: a block by the other member, and an unmatch by either. */
+function shutOutBy(viewerId: string): RawBuilder<{ id: string }> {
+  return sql`
+    select blocker as id from blocks where blocked = ${viewerId}
+    union all select user_b from matches where unmatched and user_a = ${viewerId}
+    union all select user_a from matches where unmatched and user_b = ${viewerId}`;
+}
+
 /** A subquery with the `id` of everyone whom a block or an unmatch, by either side, keeps apart. */
 export function estrangedFrom(viewerId: string): RawBuilder<{ id: string }> {
   return sql`(
-    select blocked as id from blocks where blocker = ${viewerId}
-    union all select blocker from blocks where blocked = ${viewerId}
-    union all select user_b from matches where unmatched and user_a = ${viewerId}
-    union all select user_a from matches where unmatched and user_b = ${viewerId}
+    select blocked as id from blocks where blocker = ${viewerId} union all ${shutOutBy(viewerId)}
   )`;
 }
 
@@ -59,14 +64,22 @@ function isPublic(member: MemberColumns, now: Date): RawBuilder<SqlBool> {
   return sql`(${member.privateUntil} is null or ${member.privateUntil} <= ${now})`;
 }
 
-/** Whether the viewer can see the member in a query's `profiles` and `users`. */
-export function canSee(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
+function isOpenTo(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
   return sql`(
     users.status = 'active' and profiles.onboarded and ${PROFILE.id} <> ${viewer.id}
-    and not ${isEstranged(viewer.id, PROFILE.id)}
     and ((${isInterestedIn(PROFILE, viewer)} and ${isPublic(PROFILE, now)})
       or ${hasReachedOut(PROFILE, viewer)})
   )`;
+}
+
+/** Whether the viewer can see the member in a query's `profiles` and `users`. */
+export function canSee(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
+  return sql`(${isOpenTo(viewer, now)} and not ${isEstranged(viewer.id, PROFILE.id)})`;
+}
+
+/** As `canSee`, had the viewer not blocked the member. */
+export function couldSeeUnblocked(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
+  return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in (${shutOutBy(viewer.id)}))`;
 }
 
 /**
