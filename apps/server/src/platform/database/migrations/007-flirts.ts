@@ -4,8 +4,17 @@ create table flirts (
   from_user uuid not null references users on delete cascade,
   to_user uuid not null references users on delete cascade,
   kind text not null check (kind in ('wink', 'wave', 'rose', 'coffee')),
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  client_id uuid,
+  -- The newest flirt from one member to another stands for them all, so lists never group.
+  newest boolean not null default true,
+  -- How many the sender had sent this recipient, this one included.
+  tally integer not null default 1,
+  seen boolean not null default false,
+  dismissed boolean not null default false
 );
 create index flirts_by_pair on flirts (to_user, from_user, created_at);
 create index flirts_by_sender on flirts (from_user, created_at);
+create index flirts_received on flirts (to_user, created_at, id) where newest and not dismissed;
+create index flirts_sent on flirts (from_user, created_at, id) where newest;
 `;

@@ -1,3 +1,4 @@
+import type { FlirtKind } from '@td/core/rules/flirts';
 import type { Generated } from 'kysely';
 
 export interface FlirtTables {
@@ -5,7 +6,12 @@ export interface FlirtTables {
     id: Generated<number>;
     fromUser: string;
     toUser: string;
-    kind: 'wink' | 'wave' | 'rose' | 'coffee';
+    kind: FlirtKind;
     createdAt: Date;
+    clientId: string | null;
+    newest: Generated<boolean>;
+    tally: Generated<number>;
+    seen: Generated<boolean>;
+    dismissed: Generated<boolean>;
   };
 }
