@@ -1,3 +1,5 @@
+import type { IncomingSegment } from '@td/core/api/likes';
+import type { Decision, LikeSegment } from '@td/core/rules/likes';
 import type { Generated } from 'kysely';
 
 export interface LikeTables {
@@ -5,10 +7,12 @@ export interface LikeTables {
     id: Generated<number>;
     fromUser: string;
     toUser: string;
-    decision: 'like' | 'pass';
+    decision: Decision;
     createdAt: Date;
     undone: Generated<boolean>;
     inForce: Generated<boolean>;
+    dismisses: Generated<boolean>;
+    replaces: number | null;
   };
   matches: {
     id: Generated<string>;
@@ -17,5 +21,20 @@ export interface LikeTables {
     createdAt: Date;
     active: Generated<boolean>;
     unmatched: Generated<boolean>;
+  };
+  likesSeen: {
+    userId: string;
+    segment: IncomingSegment;
+    noticedThrough: Date;
+    shownThrough: Date | null;
+  };
+  likeEntries: {
+    memberId: string;
+    ownerId: string;
+    segment: LikeSegment;
+    at: Date;
+    listed: boolean;
+    interestMask: number;
+    privateUntil: Date | null;
   };
 }
