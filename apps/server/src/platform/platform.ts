@@ -6,6 +6,7 @@ import type { FileStore } from './files/file-store';
 import type { Jobs } from './jobs';
 import type { SharedLimits } from './limits';
 import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push-sender';
 import type { Secrets } from './secrets';
 import type { Settings } from './settings';
 
@@ -18,6 +19,8 @@ export interface Platform {
   events: Events;
   files: FileStore;
   mailer: Mailer;
+  /** Without one, nothing reaches an app that is closed. */
+  pushSender?: PushSender;
   limits: SharedLimits;
   jobs: Jobs;
   log: Logger;

@@ -24,3 +24,8 @@ export function invalidField(field: string, message: string): Refusal {
 export function unavailable(): Refusal {
   return new Refusal('unavailable', 'This is not available.');
 }
+
+/** What a client hears of a fault that is the server's. */
+export function tryLater(): Refusal {
+  return new Refusal('try_later', 'The server cannot do this right now. Try again shortly.');
+}

@@ -4,7 +4,7 @@ import type { Notice } from '@td/core/api/socket';
 /** Ids only: an event crosses servers in a NOTIFY payload, which holds 8,000 bytes. */
 export type MemberEvent =
   | Notice
-  | { type: 'message.stored'; messageId: string }
+  | { type: 'message.stored'; messageId: string; conversationId: string; senderId: string }
   /** One of the account's sign-ins ended or its status changed: open sockets must check theirs. */
   | { type: 'access.changed' };
 

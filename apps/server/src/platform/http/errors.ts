@@ -2,7 +2,7 @@ import { ERROR_STATUS, type ErrorBody } from '@td/core/api/errors';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Parts } from '../platform';
-import { Refusal } from '../refusal';
+import { Refusal, tryLater } from '../refusal';
 
 export const JSON_BODY_LIMIT_BYTES = 128 * 1024;
 const MAX_FIELDS_NAMED = 20;
@@ -41,8 +41,7 @@ export function sendError(
 ): void {
   const refusal = refusalFor(error);
   if (!refusal) log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
-  const { code, message, details } =
-    refusal ?? new Refusal('try_later', 'The server cannot do this right now. Try again shortly.');
+  const { code, message, details } = refusal ?? tryLater();
 
   if (details.retryAt) {
     const waitMs = details.retryAt.getTime() - clock.now().getTime();

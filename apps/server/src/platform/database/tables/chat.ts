@@ -1,3 +1,4 @@
+import type { Device } from '@td/core/api/push';
 import type { Generated } from 'kysely';
 
 export interface ChatTables {
@@ -7,6 +8,9 @@ export interface ChatTables {
     userId: string;
     otherId: string;
     lastSentAt: Date | null;
+    activeAt: Date | null;
+    unread: Generated<number>;
+    readUpTo: Generated<number>;
   };
   messages: {
     id: Generated<string>;
@@ -18,4 +22,5 @@ export interface ChatTables {
     createdAt: Date;
     readAt: Date | null;
   };
+  devices: Device & { sessionId: string };
 }
