@@ -3,19 +3,12 @@ import { AGE_FILTER, DISTANCE_FILTER_KM } from '../rules/filters';
 import { IDENTITIES } from '../rules/identity';
 import { PHOTO_STATUSES } from '../rules/photos';
 import { memberText, TEXT_LIMITS } from '../rules/text';
+import { town } from './places';
 import { defineRoute } from './route';
 import { entitlement, id, identity, instant, photo } from './shapes';
 
 export const ownPhoto = photo.extend({ order: z.int(), status: z.enum(PHOTO_STATUSES) });
 export type OwnPhoto = z.output<typeof ownPhoto>;
-
-export const town = z.object({
-  id: z.int(),
-  name: z.string(),
-  region: z.string().nullable(),
-  countryCode: z.string(),
-});
-export type Town = z.output<typeof town>;
 
 const ownProfile = z.object({
   userId: id,

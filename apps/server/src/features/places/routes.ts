@@ -1,4 +1,7 @@
+import { placesApi } from '@td/core/api/places';
 import type { Router } from '../../platform/http/router';
-import type { Parts } from '../../platform/platform';
+import { searchTowns } from './search';
 
-export function placeRoutes(_route: Router, _parts: Parts<'db'>): void {}
+export function placeRoutes(route: Router): void {
+  route(placesApi.search, ({ query }) => Promise.resolve({ items: searchTowns(query.q) }));
+}

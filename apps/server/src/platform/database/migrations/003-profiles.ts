@@ -35,6 +35,12 @@ create table photos (
 create index photos_by_user on photos (user_id, position);
 create index photos_awaiting_review on photos (created_at, key) where status = 'pending';
 
+-- Keys whose files may be in the store while no photo owns them: mid-upload, or mid-removal.
+create table loose_photo_files (
+  key uuid primary key,
+  since timestamptz not null
+);
+
 -- Half-empty pages and no index on the time let a heartbeat update its row in place.
 create table presence (
   user_id uuid primary key references users on delete cascade,

@@ -28,5 +28,6 @@ export interface ProfileTables {
     onboarded: Generated<boolean>;
   };
   photos: { key: string; userId: string; position: number; status: PhotoStatus; createdAt: Date };
+  loosePhotoFiles: { key: string; since: Date };
   presence: { userId: string; lastActiveAt: Date };
 }

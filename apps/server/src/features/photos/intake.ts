@@ -1,0 +1,73 @@
+import { photosApi } from '@td/core/api/photos';
+import { PHOTO_LIMITS } from '@td/core/rules/photos';
+import { Mutex, Semaphore, withTimeout } from 'async-mutex';
+import type { FastifyRequest } from 'fastify';
+import { invalidField, Refusal } from '../../platform/refusal';
+import type { PhotoFiles } from './files';
+import { processPhoto } from './processing';
+
+const FIELD = photosApi.upload.upload;
+/** A photo, and room for the form around it. */
+const MAX_REQUEST_BYTES = PHOTO_LIMITS.bytes + 64 * 1024;
+const MAX_BYTES_IN_MEMORY = 4 * MAX_REQUEST_BYTES;
+const MAX_WAIT_MS = 30_000;
+
+const busy = new Refusal('try_later', 'Many photos are arriving right now. Try again shortly.');
+const memory = withTimeout(new Semaphore(MAX_BYTES_IN_MEMORY), MAX_WAIT_MS, busy);
+const turns = new Map<string, Mutex>();
+
+function tooLarge(): Refusal {
+  return new Refusal('too_large', `A photo may be at most ${PHOTO_LIMITS.bytes / 2 ** 20} MiB.`);
+}
+
+function noPhoto(): Refusal {
+  return invalidField(FIELD, `Send one JPEG or PNG in the multipart field "${FIELD}".`);
+}
+
+async function readFile(request: FastifyRequest): Promise<Buffer> {
+  // The sender may have left while it waited, and the parser would then wait for ever.
+  if (request.raw.destroyed) throw noPhoto();
+  const limits = { fileSize: PHOTO_LIMITS.bytes + 1, files: 1, fields: 8, fieldSize: 1024 };
+  const part = await request.file({ limits, throwFileSizeLimit: false });
+  if (part?.fieldname !== FIELD) throw noPhoto();
+
+  const chunks: Buffer[] = [];
+  let size = 0;
+  // The parser's own toBuffer() would read to the end of an oversized file before it refused.
+  for await (const chunk of part.file as AsyncIterable<Buffer>) {
+    size += chunk.length;
+    if (size > PHOTO_LIMITS.bytes) throw tooLarge();
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks, size);
+}
+
+/** One upload per member at a time, so that nobody can hold all the memory with slow ones. */
+async function inTurn<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
+  const turn = turns.get(userId) ?? new Mutex();
+  turns.set(userId, turn);
+  try {
+    return await turn.runExclusive(work);
+  } finally {
+    if (!turn.isLocked()) turns.delete(userId);
+  }
+}
+
+/** Reads and processes an upload. Until there is room for it in memory, it waits on the wire. */
+export async function receivePhoto(userId: string, request: FastifyRequest): Promise<PhotoFiles> {
+  const declaredBytes = Number(request.headers['content-length']) || MAX_REQUEST_BYTES;
+  const receive = async (): Promise<PhotoFiles> => {
+    const bytes = await readFile(request).catch((error: unknown) => {
+      throw error instanceof Refusal ? error : noPhoto();
+    });
+    return processPhoto(bytes);
+  };
+
+  try {
+    if (declaredBytes > MAX_REQUEST_BYTES) throw tooLarge();
+    return await inTurn(userId, () => memory.runExclusive(receive, declaredBytes));
+  } finally {
+    // Discards what is still on its way. Closing instead could cost the sender our answer.
+    request.raw.unpipe().resume();
+  }
+}
