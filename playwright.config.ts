@@ -3,6 +3,7 @@ import { findChromium } from './tooling/programs';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './tooling/towns/ensure.ts',
   fullyParallel: true,
   workers: process.env.CI ? 2 : 1,
   forbidOnly: true,

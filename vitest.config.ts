@@ -11,6 +11,7 @@ const server = { isolate: false, setupFiles: SEEDED, testTimeout: 60_000, hookTi
 export default defineConfig({
   test: {
     maxWorkers: 2,
+    globalSetup: 'tooling/towns/ensure.ts',
     projects: [
       { test: { name: 'core', include: ['packages/**/*.test.ts'], setupFiles: SEEDED } },
       { test: { ...server, name: 'embedded', include: SERVER_TESTS, exclude: [POSTGRES_ONLY] } },

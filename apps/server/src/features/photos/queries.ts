@@ -38,8 +38,13 @@ export async function isShownTo(
 }
 
 export async function isReported(db: Database, userId: string): Promise<boolean> {
-  const { rows } = await sql`select 1 from reports where reported = ${userId} limit 1`.execute(db);
-  return rows.length > 0;
+  const report = await db
+    .selectFrom('reports')
+    .select('id')
+    .where('reported', '=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  return report !== undefined;
 }
 
 export async function insertPhoto(trx: Database, photo: Photo): Promise<void> {
@@ -58,7 +63,7 @@ export async function deleteRejectedPhotos(trx: Database, userId: string): Promi
     .execute();
 }
 
-/** False unless the photo was still pending. */
+/** False when the photo has that status already, or was rejected and so has no files. */
 export async function settlePhoto(
   trx: Database,
   key: string,
@@ -68,7 +73,8 @@ export async function settlePhoto(
     .updateTable('photos')
     .set({ status })
     .where('key', '=', key)
-    .where('status', '=', 'pending')
+    .where('status', '<>', 'rejected')
+    .where('status', '<>', status)
     .returning('key')
     .executeTakeFirst();
   return settled !== undefined;

@@ -8,7 +8,7 @@ import { noteLoose, removeLoose } from './loose-files';
 import { findPhoto, settlePhoto } from './queries';
 
 /**
- * Settles a pending photo. A rejected one loses its files, and its row stays to tell the owner.
+ * Approves or rejects a photo. A rejected one loses its files; its row stays to tell the owner.
  * `record` runs in the same transaction, for the moderators' log.
  */
 export async function reviewPhoto(
