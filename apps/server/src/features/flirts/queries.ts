@@ -1,6 +1,6 @@
 import { MAX_FLIRTS_COUNTED } from '@td/core/api/flirts';
 import { flirtsCountAfter } from '@td/core/rules/flirts';
-import type { Insertable, Selectable } from 'kysely';
+import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/database';
 
 type Flirt = Selectable<Tables['flirts']>;
@@ -11,18 +11,12 @@ export function findLastFlirt(
   fromUser: string,
   toUser: string,
 ): Promise<LastFlirt | undefined> {
-  // Sorting outside keeps the planner on the pair's index, and off the sender's whole history.
-  const ofPair = db
+  return db
     .selectFrom('flirts')
     .select(['id', 'kind', 'createdAt', 'clientId', 'tally'])
     .where('toUser', '=', toUser)
     .where('fromUser', '=', fromUser)
-    .offset(0);
-  return db
-    .selectFrom(ofPair.as('ofPair'))
-    .selectAll()
-    .orderBy('createdAt', 'desc')
-    .limit(1)
+    .where('newest', '=', sql.lit(true))
     .executeTakeFirst();
 }
 

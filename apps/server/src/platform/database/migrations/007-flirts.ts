@@ -13,7 +13,7 @@ create table flirts (
   seen boolean not null default false,
   dismissed boolean not null default false
 );
-create index flirts_by_pair on flirts (to_user, from_user, created_at);
+create index flirts_by_pair on flirts (to_user, from_user, newest);
 create index flirts_by_sender on flirts (from_user, created_at);
 create index flirts_received on flirts (to_user, created_at, id) where newest and not dismissed;
 create index flirts_sent on flirts (from_user, created_at, id) where newest;
