@@ -1,4 +1,5 @@
 import type { Card, Page } from '@td/core/api/shapes';
+import { setDecision } from '../store/swipes';
 import { editPages } from './usePagedQuery';
 
 /** Drops a member who was blocked, unmatched or has left from Matches, Quick Match and Who's Online. */
@@ -7,4 +8,5 @@ export function forgetMember(memberId: string): void {
     ...page,
     items: page.items.filter(({ id }) => id !== memberId),
   }));
+  setDecision(memberId, undefined);
 }

@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { profilesApi, type Me, type ProfileChanges } from '@td/core/api/profiles';
+import { profilesApi, type Me, type OwnProfile, type ProfileChanges } from '@td/core/api/profiles';
 import { createContext, use, useEffect } from 'react';
 import { call } from '../services/api/client';
 import { queryClient } from '../services/queryClient';
@@ -31,6 +31,13 @@ export function useMe(): Me {
   const me = use(MeContext);
   if (!me) throw new Error('useMe needs a signed-in member.');
   return me;
+}
+
+/** The profile of a member who has given their birthdate, as every onboarded one has. */
+export function useOwnProfile(): OwnProfile {
+  const { profile } = useMe();
+  if (!profile) throw new Error('useOwnProfile needs a member with a profile.');
+  return profile;
 }
 
 /** Takes the account from a route that answers with it. */

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { Page } from '@td/core/api/shapes';
 import { useMemo } from 'react';
+import { isFailure } from '../services/api/failure';
 import { queryClient } from '../services/queryClient';
 
 type Cursor = string | undefined;
@@ -37,7 +38,16 @@ export function usePagedQuery<P extends Page<unknown>>({
 }: Options<P>): Paged<ItemOf<P>> & { firstPage: P | undefined } {
   const query = useInfiniteQuery({
     ...options,
-    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    queryFn: async ({ queryKey, pageParam, signal }) => {
+      try {
+        return await fetchPage(pageParam, signal);
+      } catch (error) {
+        // A cursor that the server no longer takes will never work, so the list starts again.
+        if (pageParam && isFailure(error, 'invalid'))
+          void queryClient.resetQueries({ queryKey, exact: true });
+        throw error;
+      }
+    },
     initialPageParam: undefined as Cursor,
     getNextPageParam: (page: P) => page.nextCursor ?? undefined,
   });
@@ -75,6 +85,18 @@ export function usePagedQuery<P extends Page<unknown>>({
       queryClient.setQueryData(options.queryKey, { pages: [first], pageParams: [undefined] });
     },
   };
+}
+
+/** Why a list has no items to show, and how to try again. */
+export function whenEmpty<Item>(list: Paged<Item>): {
+  state: 'loading' | 'failed' | 'empty';
+  retry: () => unknown;
+} {
+  const loaded = list.status === 'ready';
+  const cause = loaded ? list.nextPage : list.status;
+  const retry = loaded ? list.loadMore : list.refresh;
+  if (cause === 'none') return { state: 'empty', retry };
+  return { state: cause === 'failed' || cause === 'offline' ? 'failed' : 'loading', retry };
 }
 
 /** Changes every loaded page of the paged lists whose keys start with `queryKey`. */

@@ -5,7 +5,7 @@ import { IconDisc, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   title: string;
   body?: string;
   /** Buttons for the next step. */
@@ -15,7 +15,7 @@ interface Props {
 export function EmptyState({ icon, title, body, children }: Props): ReactNode {
   return (
     <View style={styles.state}>
-      <IconDisc name={icon} size="lg" />
+      {icon && <IconDisc name={icon} size="lg" />}
       <View style={styles.block}>
         <Text role="heading" preset="heading" centered>
           {title}

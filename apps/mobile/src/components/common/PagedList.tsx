@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../../constants/theme';
-import type { Paged } from '../../hooks/usePagedQuery';
+import { whenEmpty, type Paged } from '../../hooks/usePagedQuery';
 import { showFailure } from '../../store/toast';
 import { ErrorState } from './ErrorState';
 import { ListSkeleton, NextPage } from './PagedListStates';
@@ -57,20 +57,13 @@ export function PagedList<Item>(props: Props<Item>): ReactNode {
   );
   if (list.items.length > 0) return <Items {...props} refreshControl={refreshControl} />;
 
-  const state = list.status === 'ready' ? list.nextPage : list.status;
+  const { state, retry } = whenEmpty(list);
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.placeholder}>
       {header}
-      {state === 'none' && props.empty}
-      {(state === 'loading' || state === 'available') && (
-        <ListSkeleton columns={columns}>{props.skeleton}</ListSkeleton>
-      )}
-      {(state === 'failed' || state === 'offline') && (
-        <ErrorState
-          error={list.error}
-          onRetry={list.status === 'ready' ? list.loadMore : list.refresh}
-        />
-      )}
+      {state === 'empty' && props.empty}
+      {state === 'loading' && <ListSkeleton columns={columns}>{props.skeleton}</ListSkeleton>}
+      {state === 'failed' && <ErrorState error={list.error} onRetry={retry} />}
     </ScrollView>
   );
 }

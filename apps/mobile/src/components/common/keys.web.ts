@@ -1,5 +1,5 @@
 import type { KeyboardEvent } from 'react';
-import type { KeyHandlers } from './keys';
+import type { KeyHandlers } from '../../hooks/useKeys';
 
 export function keyProps(handlers: KeyHandlers): object {
   return {
