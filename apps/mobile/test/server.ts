@@ -24,6 +24,13 @@ export const refusal = (code: ErrorCode, details = {}) =>
 /** Return this from a handler to lose the connection. */
 export const NO_ANSWER = Symbol('no answer');
 
+/** Return this from a handler to hold its answer back until `resolve` is called. */
+export function later() {
+  let resolve: (answer?: unknown) => void;
+  const answer = new Promise((settle) => (resolve = settle));
+  return Object.assign(answer, { resolve });
+}
+
 let handlers: { route: Route; handle: (request: Request) => unknown }[] = [];
 
 /** Scripted answers beneath the real API client. A route without one gets no answer. */

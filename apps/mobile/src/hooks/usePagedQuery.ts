@@ -5,13 +5,12 @@ import { isFailure } from '../services/api/failure';
 import { queryClient } from '../services/queryClient';
 
 type Cursor = string | undefined;
-type ItemOf<P extends Page<unknown>> = P['items'][number];
 
-interface Options<P extends Page<unknown>> {
+interface Options<P, Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<P>;
+  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<P & Page<Item>>;
   /** Define it outside the component, so that the items keep their identity. */
-  keyOf: (item: ItemOf<P>) => string;
+  keyOf: (item: Item) => string;
   enabled?: boolean;
   staleTime?: number;
   gcTime?: number;
@@ -31,11 +30,11 @@ export interface Paged<Item> {
 }
 
 /** A cursor-paged list. `firstPage` carries whatever else the route sends, such as a count. */
-export function usePagedQuery<P extends Page<unknown>>({
+export function usePagedQuery<P extends Page<unknown>, Item = P['items'][number]>({
   fetchPage,
   keyOf,
   ...options
-}: Options<P>): Paged<ItemOf<P>> & { firstPage: P | undefined } {
+}: Options<P, Item>): Paged<Item> & { firstPage: P | undefined } {
   const query = useInfiniteQuery({
     ...options,
     queryFn: async ({ queryKey, pageParam, signal }) => {
@@ -49,13 +48,13 @@ export function usePagedQuery<P extends Page<unknown>>({
       }
     },
     initialPageParam: undefined as Cursor,
-    getNextPageParam: (page: P) => page.nextCursor ?? undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
   });
   const pages = query.data?.pages;
 
   // An item that moved between two requests can arrive on both pages.
   const items = useMemo(() => {
-    const all = pages?.flatMap((page): ItemOf<P>[] => page.items) ?? [];
+    const all = pages?.flatMap((page: Page<Item>) => page.items) ?? [];
     return [...new Map(all.map((item) => [keyOf(item), item])).values()];
   }, [pages, keyOf]);
 

@@ -84,6 +84,7 @@ function Items<Item>({
 
   return (
     <FlashList
+      testID="paged-list"
       ref={ref}
       data={list.items}
       keyExtractor={list.keyOf}

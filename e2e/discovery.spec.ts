@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { profilesApi } from '@td/core/api/profiles';
+import { kmAway } from '../apps/server/test/members';
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const tile = (page: Page, name: string) => button(page, new RegExp(`^${name}, \\d+`));
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+test('filters work by keyboard, count as they change, and are kept', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  await server.addMember({ displayName: 'Ada', age: 22 });
+  await server.addMember({ displayName: 'Bo', age: 31, at: kmAway(3), genderIdentity: 'agender' });
+  await server.addMember({ displayName: 'Cy', age: 31, at: kmAway(8), genderIdentity: 'man' });
+  await server.addMember({ displayName: 'Di', age: 31, at: kmAway(45) });
+  await signIn(me, 'matches');
+  await expect(tile(page, 'Di')).toBeVisible();
+  await expect(page.getByRole('heading', { name: /km$/ })).toHaveCount(4);
+  await expectAccessible(page);
+
+  await button(page, 'Filters').click();
+  await expect(button(page, 'Show 4 members')).toBeVisible();
+  await page.getByRole('slider', { name: 'Youngest age' }).press('PageUp');
+  await expect(button(page, 'Show 3 members')).toBeVisible();
+  const distance = page.getByRole('slider', { name: 'Distance' });
+  await distance.press('ArrowLeft');
+  await expect(distance).toHaveAttribute('aria-valuetext', 'Up to 40 km');
+  await page.getByRole('checkbox', { name: 'All men' }).press('Space');
+  await expect(button(page, 'Show 1 member')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Show 1 member').press('Enter');
+
+  await expect(page.getByTestId('member-tile')).toHaveText([/Bo, 31/]);
+  await expect
+    .poll(async () => (await me.call(profilesApi.me)).profile)
+    .toMatchObject({ filterAgeMin: 23, filterDistanceKm: 40 });
+  await page.reload();
+  await button(page, 'Remove filter: 23+').click();
+  await expect(tile(page, 'Ada')).toBeVisible();
+
+  await button(page, 'Filters').click();
+  await button(page, 'Reset').click();
+  await expect(button(page, 'Show 4 members')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(button(page, 'Remove filter: 40 km')).toBeVisible();
+});
+
+test('Widen names the smallest change, and another town is offered when none helps', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember({ filterAgeMax: 35 });
+  await server.addMember({ displayName: 'Ada', at: kmAway(90) });
+  await server.addMember({ displayName: 'Bo', at: kmAway(2), age: 38 });
+  await server.addMember({ displayName: 'Cy', at: { lat: 4.61, lng: -74.08 } });
+  await signIn(me, 'matches');
+
+  await expect(heading(page, 'No members match your filters')).toBeVisible();
+  await expect(page.getByText('1 member is within 100 km.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Widen to 100 km').click();
+  await expect(tile(page, 'Ada')).toBeVisible();
+
+  await button(page, /^Widen to ages 18–/).click();
+  await expect(tile(page, 'Bo')).toBeVisible();
+
+  await button(page, 'Try another town').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('bogota');
+  await page.getByRole('dialog').getByText('Bogotá', { exact: true }).first().click();
+  await expect(page.getByTestId('member-tile')).toHaveText([/Cy, 30/]);
+  await expect(button(page, 'Near Bogotá. Change place')).toBeVisible();
+});
+
+test('a profile opens at once, survives a reload, and leaves the grid when liked', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  const traits = { about: '<b>hi</b>', pronouns: 'they/them', photos: 2, online: true };
+  const ada = await server.addMember({ displayName: 'Ada', ...traits });
+  await server.addMember({ displayName: 'Bo' });
+  await signIn(me, 'matches');
+
+  await page.route(`**/members/${ada.id}`, () => undefined, { times: 1 });
+  await tile(page, 'Ada').click();
+  await expect(heading(page, 'Ada, 30')).toBeVisible();
+  await expect(page).toHaveTitle('TD');
+
+  await page.reload();
+  await expect(page.getByText('<b>hi</b>')).toBeVisible();
+  await button(page, 'Next photo').click();
+  await expect(page.getByRole('img', { name: 'Photo 2 of 2 of Ada' })).toBeInViewport();
+  await expectAccessible(page);
+
+  await button(page, 'Like').click();
+  await expect(page.getByText('Liked', { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('member-tile')).toHaveText([/Bo, 30/]);
+
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await expect(page).toHaveURL(/\/app\/me$/);
+  await page.goBack();
+  await expect(heading(page, 'Matches')).toBeVisible();
+
+  await page.goto(`/app/members/${randomUUID()}`);
+  await expect(heading(page, 'This member is unavailable')).toBeVisible();
+});
+
+test('Who’s Online asks for location, then lists active members nearest first', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  await server.addMember({ displayName: 'Ada', online: true, at: kmAway(20) });
+  await server.addMember({ displayName: 'Bo', online: true, at: kmAway(2) });
+  await server.addMember({ displayName: 'Cy', online: true, at: kmAway(80) });
+  await server.addMember({ displayName: 'Di' });
+  await signIn(me, 'online');
+
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Use my last place').click();
+
+  await expect(button(page, /, 30, Online/)).toHaveText([/Bo, 30/, /Ada, 30/]);
+  await expectAccessible(page);
+});
+
+test('1,000 members scroll by with at most 60 tiles mounted, and the place is kept', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  await addCrowd(server, 999);
+  await server.addMember({ displayName: 'Farthest', at: kmAway(40) });
+  await page.route('**/members?*cursor=*', (route) => route.fulfill({ status: 502 }), { times: 2 });
+  await signIn(me, 'matches');
+  await expect(page.getByTestId('member-tile').first()).toBeVisible();
+
+  const scrollToEnd = () =>
+    page.getByTestId('paged-list').evaluate((list) => {
+      const scroller = list.firstElementChild;
+      scroller.scrollTop = scroller.scrollHeight;
+      return list.querySelectorAll('[data-testid="member-tile"]').length;
+    });
+  const mounted: number[] = [];
+  const scrollUntil = (target) =>
+    expect
+      .poll(async () => mounted.push(await scrollToEnd()) && target.isVisible(), {
+        intervals: [30],
+        timeout: 80_000,
+      })
+      .toBe(true);
+
+  await scrollUntil(button(page, 'Try again'));
+  expect(mounted.at(-1)).toBeGreaterThan(0);
+  await button(page, 'Try again').click();
+  await scrollUntil(tile(page, 'Farthest'));
+  expect(Math.max(...mounted)).toBeLessThanOrEqual(60);
+
+  await tile(page, 'Farthest').click();
+  await expect(heading(page, 'Farthest, 30')).toBeVisible();
+  await page.goBack();
+  await expect(tile(page, 'Farthest')).toBeInViewport();
+});
+
+test('a free member sees a labelled ad after ten members, and a VIP sees none', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const vip = await server.addMember({ plan: 'week' });
+  const free = await server.addMember();
+  await addCrowd(server, 11);
+  await page.setViewportSize({ width: 390, height: 2000 });
+
+  await signIn(free, 'matches');
+  await expect(page.getByTestId('member-tile')).toHaveCount(12);
+  await expect(button(page, /^Ad: /)).toHaveCount(1);
+
+  await signIn(vip, 'matches');
+  await expect(page.getByTestId('member-tile')).toHaveCount(12);
+  await expect(button(page, /^Ad: /)).toHaveCount(0);
+});
