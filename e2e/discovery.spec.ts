@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { profilesApi } from '@td/core/api/profiles';
-import { kmAway } from '../apps/server/test/members';
+import { cellOf } from '@td/core/rules/place';
+import { BERLIN, kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/test';
 
@@ -9,6 +10,23 @@ const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 const tile = (page: Page, name: string) => button(page, new RegExp(`^${name}, \\d+`));
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+/** Members without photos, in two statements, because adding them one by one takes a minute. */
+async function addCrowd({ db, clock }, size: number) {
+  const ids = Array.from({ length: size }, () => randomUUID());
+  const account = (id) => ({ id, authUid: id, createdAt: clock.now() });
+  const profile = (userId) => ({
+    userId,
+    displayName: 'Sam',
+    birthdate: '1990-01-01',
+    genderIdentity: 'nonbinary',
+    interestedIn: ['woman'],
+    onboarded: true,
+    ...cellOf(BERLIN),
+  });
+  await db.insertInto('users').values(ids.map(account)).execute();
+  await db.insertInto('profiles').values(ids.map(profile)).execute();
+}
 
 test('filters work by keyboard, count as they change, and are kept', async ({
   server,

@@ -1,3 +1,3 @@
-export function useLocationPermission(): { granted: boolean | undefined } {
-  return { granted: undefined };
+export function useLocationPermission(): { granted: boolean | undefined; allow: () => void } {
+  return { granted: false, allow: () => undefined };
 }

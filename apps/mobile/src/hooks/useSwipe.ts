@@ -1,19 +1,13 @@
 import { likesApi } from '@td/core/api/likes';
 import type { Card } from '@td/core/api/shapes';
+import type { Decision } from '@td/core/rules/likes';
 import { t } from '../i18n';
 import { call } from '../services/api/client';
 import { Failure, failureText, isFailure } from '../services/api/failure';
 import { celebrate, tick } from '../services/haptics';
 import { invalidate, queryClient } from '../services/queryClient';
 import { enqueue } from '../store/swipeQueue';
-import {
-  addMatch,
-  dismissMatch,
-  returnCard,
-  setDecision,
-  useSwipes,
-  type Decision,
-} from '../store/swipes';
+import { addMatch, dismissMatch, returnCard, setDecision, useSwipes } from '../store/swipes';
 import { showFailure, showToast } from '../store/toast';
 import { openUpgrade } from '../store/upgrade';
 import { forgetMember } from './forgetMember';

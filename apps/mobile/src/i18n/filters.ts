@@ -1,5 +1,5 @@
 import type { MemberCount, Widening } from '@td/core/api/discovery';
-import type { Town } from '@td/core/api/profiles';
+import type { Town } from '@td/core/api/places';
 import { AGE_FILTER, type Filters } from '@td/core/rules/filters';
 import { t } from '.';
 import { interestTexts } from './members';

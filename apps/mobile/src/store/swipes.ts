@@ -1,9 +1,7 @@
-import type { Relation } from '@td/core/api/discovery';
 import type { Card } from '@td/core/api/shapes';
+import type { Decision } from '@td/core/rules/likes';
 import { create } from 'zustand';
 import { resetOnSignOut } from './session';
-
-export type Decision = NonNullable<Relation['swipe']>;
 
 interface SwipesState {
   /**

@@ -1,4 +1,5 @@
 import type { Card } from '@td/core/api/shapes';
+import type { Decision } from '@td/core/rules/likes';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { motion, space } from '../../constants/theme';
@@ -7,7 +8,6 @@ import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { useSwipe, useUndo } from '../../hooks/useSwipe';
 import { t } from '../../i18n';
 import { spokenMember } from '../../i18n/members';
-import type { Decision } from '../../store/swipes';
 import { announce } from '../common/announce';
 import { IconButton } from '../common/IconButton';
 import { SwipeCard } from './SwipeCard';

@@ -1,4 +1,5 @@
 import type { Card } from '@td/core/api/shapes';
+import type { Decision } from '@td/core/rules/likes';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,7 +12,6 @@ import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { t } from '../../i18n';
 import { bandText, identityText, joinFacts, spokenMember } from '../../i18n/members';
 import { prefetchPhoto } from '../../services/photos';
-import type { Decision } from '../../store/swipes';
 import { Gradient } from '../common/Gradient';
 import { Text } from '../common/Text';
 import { MemberName } from '../members/MemberName';

@@ -1,3 +1,4 @@
+import type { Decision } from '@td/core/rules/likes';
 import { useEffect } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
@@ -12,7 +13,6 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion, sizes, space } from '../../constants/theme';
-import type { Decision } from '../../store/swipes';
 
 const DRAG_SLOP = 8;
 /** How far a card must be dragged, or be about to fly, for letting go to decide. */
