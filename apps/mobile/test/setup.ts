@@ -3,6 +3,7 @@ import { cleanup } from '@testing-library/react-native';
 import { queryClient } from '../src/services/queryClient';
 import { signOut } from '../src/store/session';
 import { server } from './server';
+import { FakeSocket } from './socket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -22,6 +23,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-notifications', () => jest.requireActual('./notifications').notifications);
 // The real icons load their font, and render again, after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 // Nothing has a size in Jest, and a list that has none renders no items.
@@ -41,7 +43,12 @@ queryClient.setDefaultOptions({
   mutations: { ...defaults.mutations, gcTime: Infinity },
 });
 
-beforeEach(() => server.reset());
+Object.assign(globalThis, { WebSocket: FakeSocket });
+
+beforeEach(() => {
+  server.reset();
+  FakeSocket.reset();
+});
 
 afterEach(async () => {
   cleanup();

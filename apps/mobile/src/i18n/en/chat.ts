@@ -1,1 +1,74 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chats',
+  unread_one: '{{count}} unread conversation',
+  unread_other: '{{count}} unread conversations',
+  allRead: 'Your matches and flirts',
+  empty: {
+    title: 'No chats yet',
+    body: 'You can write to your matches, and to anyone who has flirted with you.',
+    action: 'See your matches',
+  },
+  upgrade: {
+    title: 'Chat with VIP',
+    body: 'Write to your matches and to members who flirt with you. Reading what they send is always free.',
+    action: 'See VIP plans',
+  },
+  row: {
+    yours: 'You: {{body}}',
+    start: 'Say hello',
+    unread_one: '{{count}} unread message',
+    unread_other: '{{count}} unread messages',
+  },
+  member: { deleted: 'Deleted member', unavailable: 'Unavailable member' },
+  button: {
+    label: 'Chat',
+    with: 'Chat with {{name}}',
+    closed: 'Chat opens when you like each other, or when {{name}} flirts with you.',
+  },
+  conversation: {
+    messages: 'Messages',
+    viewProfile: 'View profile',
+    profileOf: '{{name}}, view profile',
+    typing: 'typing…',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    start: {
+      title: 'Say hello to {{name}}',
+      body: 'Something from their profile is a good start.',
+    },
+    unavailable: {
+      title: 'This conversation is unavailable',
+      body: 'Messages can’t be read or sent here any more.',
+      action: 'Back to Chats',
+    },
+  },
+  message: {
+    you: 'You',
+    spoken: '{{sender}}: {{body}}',
+    status: { pending: 'Pending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+    failure: {
+      unavailable: 'Not sent. This member is unavailable.',
+      forbidden: 'Not sent. You can’t write here right now.',
+      invalid: 'Not sent. Something in it can’t be delivered.',
+    },
+    retry: 'Send again',
+    discard: 'Delete',
+  },
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    upgrade: 'Reading is free. Replying is part of VIP.',
+    upgradeAction: 'Upgrade to reply',
+    deleted: 'This member deleted their account. You can still read your messages.',
+    unavailable: 'This member is unavailable. You can still read your messages.',
+  },
+  notifications: {
+    title: 'Notifications',
+    detail: 'They say only “You have a new notification”.',
+    denied: 'Notifications are turned off for this app. Badges inside it still work.',
+    unsupported: 'This phone couldn’t be set up for notifications. Badges still work.',
+    openSettings: 'Settings',
+    reminder: 'You can flirt again.',
+    open: 'Open',
+  },
+} as const;
