@@ -109,7 +109,6 @@ export type Workload = z.output<typeof workload>;
 
 const access = 'moderator';
 const byId = z.object({ id });
-const byKey = z.object({ key: id });
 
 export const moderationApi = {
   workload: defineRoute({
@@ -173,20 +172,12 @@ export const moderationApi = {
     query: pageQuery,
     response: pageOf(pendingPhoto),
   }),
-  photo: defineRoute({
-    method: 'GET',
-    path: '/moderation/photos/:key',
-    summary: 'A photo that awaits review, or whose owner has an open report',
-    access,
-    params: byKey,
-    produces: 'image/jpeg',
-  }),
   reviewPhoto: defineRoute({
     method: 'POST',
     path: '/moderation/photos/:key/review',
     summary: 'Approve or reject a photo',
     access,
-    params: byKey,
+    params: z.object({ key: id }),
     body: z.object({ status: photoVerdict }),
   }),
   messages: defineRoute({
