@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { profilesApi } from '@td/core/api/profiles';
+import { coverageMask, identityBit } from '@td/core/rules/identity';
 import { cellOf } from '@td/core/rules/place';
 import { BERLIN, kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
@@ -21,6 +22,8 @@ async function addCrowd({ db, clock }, size: number) {
     birthdate: '1990-01-01',
     genderIdentity: 'nonbinary',
     interestedIn: ['woman'],
+    identityBit: identityBit('nonbinary'),
+    interestMask: coverageMask(['woman']),
     onboarded: true,
     ...cellOf(BERLIN),
   });
