@@ -49,6 +49,7 @@ export function setMe(me: Me): void {
 
 export function useUpdateProfile(): UseMutationResult<Me, Error, ProfileChanges> {
   return useMutation({
+    mutationKey: [ME_KEY],
     scope: { id: ME_KEY },
     mutationFn: (body: ProfileChanges) => call(profilesApi.update, { body }),
     onSuccess: setMe,

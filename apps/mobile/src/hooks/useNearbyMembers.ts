@@ -5,6 +5,7 @@ import type { Card } from '@td/core/api/shapes';
 import { ONLINE_WINDOW_MS } from '@td/core/rules/presence';
 import { useMemo } from 'react';
 import { call } from '../services/api/client';
+import { ME_KEY } from '../store/session';
 import { useSwipes } from '../store/swipes';
 import { useSearch } from './useFilters';
 import { useOwnProfile } from './useMe';
@@ -39,7 +40,7 @@ export function useNearbyMembers(): Paged<Card> {
 export function useOnlineMembers(): Paged<Card> {
   const { lat, lng, filterDistanceKm, interestedIn } = useOwnProfile();
   // The server reads the saved distance, so a new one must have reached it first.
-  const saving = useIsMutating() > 0;
+  const saving = useIsMutating({ mutationKey: [ME_KEY] }) > 0;
   return usePagedQuery({
     queryKey: ['members', 'online', lat, lng, filterDistanceKm, interestedIn],
     fetchPage: (cursor, signal) => call(discoveryApi.online, { query: { cursor }, signal }),
