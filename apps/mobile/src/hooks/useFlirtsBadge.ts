@@ -1,3 +1,5 @@
+import { useFlirtSummary } from './useFlirts';
+
 export function useFlirtsBadge(): number {
-  return 0;
+  return useFlirtSummary()?.unseen ?? 0;
 }

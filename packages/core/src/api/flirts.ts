@@ -14,18 +14,12 @@ const quota = z.object({
   nextFreeAt: instant.nullable(),
 });
 
-/** The part of a profile's `relation` that is about flirts. */
-export const flirtRelationShape = z.object({
-  flirtedMe: z.object({ kind, at: instant }).nullable(),
-  /** Null when I have not flirted with this member in the last 24 hours. */
-  flirtAgainAt: instant.nullable(),
-});
-export type FlirtRelation = z.output<typeof flirtRelationShape>;
-
 const newFlirt = z.object({
   toUser: id,
   kind: kind.default('wink'),
-  clientId: id
+  clientId: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
     .optional()
     .describe('Made by the client. A retry with the same one succeeds and sends nothing more.'),
 });

@@ -1,6 +1,83 @@
 import type { Card } from '@td/core/api/shapes';
+import type { Quota } from '@td/core/rules/flirts';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { ReactNode } from 'react';
+import { useFlirtAgainAt, useFlirtQuota } from '../../hooks/useFlirtQuota';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerNow } from '../../hooks/useServerNow';
+import { t } from '../../i18n';
+import { countdownText, waitText } from '../../i18n/flirts';
+import { openFlirt } from '../../store/flirts';
+import { Button } from '../common/Button';
+import type { IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
-export function FlirtButton(_props: { member: Card; look: 'bar' | 'wide' | 'icon' }): ReactNode {
-  return null;
+interface Props {
+  member: Card;
+  /** `bar` fits a profile's action bar, and `reply` a flirt that was received. */
+  look: 'bar' | 'wide' | 'reply' | 'icon';
+}
+
+interface Standing {
+  online: boolean;
+  quota: Quota | undefined;
+  againAt: string | undefined;
+  now: Date;
+}
+
+const LABELS = { bar: 'flirt', icon: 'flirt', reply: 'back', wide: 'wide' } as const;
+
+function faceOf(
+  { member: { displayName: name }, look }: Props,
+  { online, quota, againAt, now }: Standing,
+): { icon: IconName; label: string; spoken: string } {
+  const roomy = look !== 'bar';
+  if (!online) {
+    const spoken = t('flirts.button.spoken.offline', { name });
+    return { icon: 'cloud-offline-outline', label: t('flirts.button.offline'), spoken };
+  }
+  if (againAt) {
+    const wait = waitText(againAt, now);
+    const label = t(look === 'wide' ? 'flirts.button.againWide' : 'flirts.button.again', { wait });
+    return { icon: 'checkmark', label, spoken: t('flirts.button.spoken.again', { name, wait }) };
+  }
+  if (quota?.nextFreeAt) {
+    const wait = waitText(quota.nextFreeAt, now);
+    const label = roomy ? t('flirts.button.next', { wait }) : countdownText(quota.nextFreeAt, now);
+    return { icon: 'time-outline', label, spoken: t('flirts.button.spoken.next', { name, wait }) };
+  }
+  const label = t(`flirts.button.${LABELS[look]}`);
+  const count = quota?.remaining;
+  if (!count) {
+    return { icon: 'sparkles', label, spoken: t('flirts.button.spoken.unlimited', { name }) };
+  }
+  return {
+    icon: 'sparkles',
+    label: t(roomy ? 'flirts.button.withLeftWide' : 'flirts.button.withLeft', { label, count }),
+    spoken: t('flirts.button.spoken.left', { name, count }),
+  };
+}
+
+/** Opens the flirt sheet, and says what is left or how long the wait is. */
+export function FlirtButton(props: Props): ReactNode {
+  const { member, look } = props;
+  const online = useIsOnline();
+  const quota = useFlirtQuota().data;
+  const againAt = useFlirtAgainAt(member.id);
+  const stepMs = look === 'bar' && !againAt ? millisecondsInSecond : millisecondsInMinute;
+  const now = useServerNow((againAt ?? quota?.nextFreeAt) ? stepMs : undefined);
+
+  const { icon, label, spoken } = faceOf(props, { online, quota, againAt, now });
+  const shared = { icon, disabled: !online, onPress: () => openFlirt(member) };
+  return look === 'icon' ? (
+    <IconButton label={spoken} {...shared} />
+  ) : (
+    <Button
+      look="secondary"
+      compact={look !== 'wide'}
+      label={label}
+      aria-label={spoken}
+      {...shared}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import type { FlirtRelation } from '@td/core/api/flirts';
+import type { Relation } from '@td/core/api/discovery';
 import { flirtLapsesAt } from '@td/core/rules/flirts';
 import type { Database } from '../../platform/database/database';
 import { findLastFlirt } from './queries';
@@ -8,7 +8,7 @@ export async function flirtRelation(
   viewerId: string,
   memberId: string,
   now: Date,
-): Promise<FlirtRelation> {
+): Promise<Pick<Relation, 'flirtedMe' | 'flirtAgainAt'>> {
   const [theirs, mine] = await Promise.all([
     findLastFlirt(db, memberId, viewerId),
     findLastFlirt(db, viewerId, memberId),

@@ -5,7 +5,7 @@ create table flirts (
   to_user uuid not null references users on delete cascade,
   kind text not null check (kind in ('wink', 'wave', 'rose', 'coffee')),
   created_at timestamptz not null,
-  client_id uuid,
+  client_id text,
   -- The newest flirt from one member to another stands for them all, so lists never group.
   newest boolean not null default true,
   -- How many the sender had sent this recipient, this one included.
