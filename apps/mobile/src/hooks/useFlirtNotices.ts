@@ -3,10 +3,11 @@ import { discoveryApi } from '@td/core/api/discovery';
 import { useEffect } from 'react';
 import { t } from '../i18n';
 import { call } from '../services/api/client';
-import { invalidate, queryClient } from '../services/queryClient';
+import { queryClient } from '../services/queryClient';
 import { onFrame } from '../services/socket';
 import { showToast } from '../store/toast';
 import { useFlirtQuotaRefresh } from './useFlirtQuota';
+import { refetchInbox } from './useFlirts';
 import { memberKey } from './useMember';
 
 /** The notice names only an id, so the sender is fetched under the rule of who sees whom. */
@@ -30,7 +31,7 @@ export function useFlirtNotices(): void {
     () =>
       onFrame((frame) => {
         if (frame.type !== 'flirt.new' && frame.type !== 'match.new') return;
-        invalidate('flirts');
+        refetchInbox();
         if (frame.type === 'flirt.new') {
           void announceFlirt(frame.memberId, () => navigation.navigate('Flirts'));
         }

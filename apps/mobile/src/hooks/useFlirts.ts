@@ -3,11 +3,13 @@ import { flirtsApi, type FlirtBox, type FlirtEntry, type FlirtSummary } from '@t
 import type { Card, Page } from '@td/core/api/shapes';
 import { t } from '../i18n';
 import { call } from '../services/api/client';
-import { invalidate, queryClient } from '../services/queryClient';
+import { queryClient } from '../services/queryClient';
+import { refetchChanged } from '../services/socket/refetch';
 import { showFailure, showToast } from '../store/toast';
 import { editPages, usePagedQuery, type Paged } from './usePagedQuery';
 
 const boxKey = (box: FlirtBox): string[] => ['flirts', 'box', box];
+const SUMMARY_KEY = ['flirts', 'summary'];
 const keyOf = ({ member }: FlirtEntry): string => member.id;
 
 export function useFlirtBox(box: FlirtBox): Paged<FlirtEntry> {
@@ -20,9 +22,15 @@ export function useFlirtBox(box: FlirtBox): Paged<FlirtEntry> {
 
 export function useFlirtSummary(): FlirtSummary | undefined {
   return useQuery({
-    queryKey: ['flirts', 'summary'],
+    queryKey: SUMMARY_KEY,
     queryFn: ({ signal }) => call(flirtsApi.summary, { signal }),
   }).data;
+}
+
+/** For what another member did, which cannot have changed the quota. */
+export function refetchInbox(): void {
+  refetchChanged(SUMMARY_KEY);
+  refetchChanged(boxKey('received'));
 }
 
 async function setDismissed(memberId: string, dismissed: boolean): Promise<boolean> {
@@ -33,7 +41,7 @@ async function setDismissed(memberId: string, dismissed: boolean): Promise<boole
     showFailure(error);
     return false;
   } finally {
-    invalidate('flirts');
+    refetchInbox();
   }
 }
 

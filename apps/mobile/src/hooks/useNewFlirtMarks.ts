@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { flirtsApi, type FlirtEntry, type SeenFlirts } from '@td/core/api/flirts';
 import { useEffect, useState } from 'react';
 import { call } from '../services/api/client';
-import { invalidate } from '../services/queryClient';
+import { refetchInbox } from './useFlirts';
 import { useIsInFront } from './useIsInFront';
 import { useIsOnline } from './useIsOnline';
 
@@ -20,7 +20,7 @@ export function useNewFlirtMarks(entries: FlirtEntry[]): (entry: FlirtEntry) => 
 
   const { mutate: markSeen } = useMutation({
     mutationFn: (body: SeenFlirts) => call(flirtsApi.markSeen, { body }),
-    onSuccess: () => invalidate('flirts'),
+    onSuccess: refetchInbox,
   });
   const canReport = [useIsFocused(), useIsInFront(), useIsOnline()].every(Boolean);
   useEffect(() => {
