@@ -15,15 +15,22 @@ const likeItem = z.object({
   member: card,
   /** When the like or the match was made. */
   at: instant,
-  isNew: z.boolean(),
   mutual: z.boolean(),
   /** In Liked me: I passed on this member before I was VIP. */
   passed: z.boolean(),
 });
 export type LikeItem = z.output<typeof likeItem>;
 
-const likesPage = pageOf(likeItem).extend({ count, locked: z.boolean() });
+const likesPage = pageOf(likeItem).extend({
+  count,
+  locked: z.boolean(),
+  /** Items later than this are new to the member. Without it, all of them are. */
+  seenThrough: instant.optional(),
+});
 export type LikesPage = z.output<typeof likesPage>;
+
+const likesQuery = pageQuery.extend({ segment, sort: z.enum(LIKE_SORTS).default('newest') });
+export type LikesQuery = z.output<typeof likesQuery>;
 
 const likesSummary = z.object({
   counts: z.record(segment, count),
@@ -49,7 +56,7 @@ export const likesApi = {
     method: 'GET',
     path: '/likes',
     summary: 'One segment of Likes. For a free member, Liked me is a count and nothing else',
-    query: pageQuery.extend({ segment, sort: z.enum(LIKE_SORTS).default('newest') }),
+    query: likesQuery,
     response: likesPage,
   }),
   summary: defineRoute({

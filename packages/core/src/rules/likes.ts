@@ -12,6 +12,11 @@ export type LikeSort = (typeof LIKE_SORTS)[number];
 /** Counting stops here, so that the most liked member's page is as quick as anyone's. */
 export const LIKE_COUNT_LIMIT = 1000;
 
+/** A locked segment is a count and nothing else. */
+export function isLocked(segment: LikeSegment, { vip }: { vip: boolean }): boolean {
+  return segment === 'liked_me' && !vip;
+}
+
 const UNDO_WINDOW_MS = 10 * millisecondsInMinute;
 
 export function isUndoable(swipedAt: Date, now: Date): boolean {

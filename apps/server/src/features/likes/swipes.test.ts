@@ -48,7 +48,7 @@ describe('a swipe', () => {
   test('on anyone hidden, or on oneself, is answered as for an unknown id', async () => {
     const ash = await server.addMember();
     const blocker = await server.addMember();
-    await block(server, blocker, ash);
+    await block(blocker, ash);
     const hidden = [
       ash,
       blocker,
@@ -114,7 +114,7 @@ describe('undo', () => {
   test('gives no card of a member who has since blocked me', async () => {
     const [ash, bo] = [await addVip(), await server.addMember()];
     await like(ash, bo);
-    await block(server, bo, ash);
+    await block(bo, ash);
     expect(await undo(ash)).toEqual({ member: null });
   });
 });

@@ -64,17 +64,32 @@ function isPublic(member: MemberColumns, now: Date): RawBuilder<SqlBool> {
   return sql`(${member.privateUntil} is null or ${member.privateUntil} <= ${now})`;
 }
 
+function welcomes(member: MemberColumns, viewer: Viewer, now: Date): RawBuilder<SqlBool> {
+  return sql`(
+    (${isInterestedIn(member, viewer)} and ${isPublic(member, now)})
+    or ${hasReachedOut(member, viewer)}
+  )`;
+}
+
 function isOpenTo(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
   return sql`(
     users.status = 'active' and profiles.onboarded and ${PROFILE.id} <> ${viewer.id}
-    and ((${isInterestedIn(PROFILE, viewer)} and ${isPublic(PROFILE, now)})
-      or ${hasReachedOut(PROFILE, viewer)})
+    and ${welcomes(PROFILE, viewer, now)}
   )`;
 }
 
 /** Whether the viewer can see the member in a query's `profiles` and `users`. */
 export function canSee(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
   return sql`(${isOpenTo(viewer, now)} and not ${isEstranged(viewer.id, PROFILE.id)})`;
+}
+
+/** As `canSee`, for the many rows of an index that holds only other active, onboarded members. */
+export function canSeeListed(
+  viewer: Viewer,
+  member: MemberColumns,
+  now: Date,
+): RawBuilder<SqlBool> {
+  return sql`(${welcomes(member, viewer, now)} and ${member.id} not in ${estrangedFrom(viewer.id)})`;
 }
 
 /** As `canSee`, had the viewer not blocked the member. */
