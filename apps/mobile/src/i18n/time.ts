@@ -21,3 +21,8 @@ export function timeAgo(instant: string, now: Date): string {
 export function dateText(instant: string): string {
   return format(instant, 'PP');
 }
+
+/** "Jan 6, 2027, 9:41 AM", in the phone's time zone. */
+export function dateAndTimeText(instant: string): string {
+  return format(instant, 'PPp');
+}

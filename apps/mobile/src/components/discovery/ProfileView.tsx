@@ -45,7 +45,7 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
     <>
       <View style={[styles.topBar, { top: insets.top + space.xl }]}>
         <IconButton look="onPhoto" icon="chevron-back" label={t('common.back')} onPress={goBack} />
-        <MemberMenu member={member} matched={matched} onGone={goBack} />
+        <MemberMenu look="onPhoto" member={member} matched={matched} onGone={goBack} />
       </View>
       <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}>
         <View style={[styles.hero, { minHeight: height * HERO_SHARE }]}>

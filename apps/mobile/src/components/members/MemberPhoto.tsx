@@ -14,6 +14,8 @@ interface Props {
   name: string;
   /** Loads the full size, and shows the thumbnail until it arrives. */
   full?: boolean;
+  /** `contain` crops nothing, for a moderator. */
+  fit?: 'cover' | 'contain';
   /** Without one the photo is decorative, as it is beside the member's name. */
   label?: string;
   initials?: keyof typeof typography;
@@ -33,6 +35,7 @@ export function MemberPhoto({
   photo,
   name,
   full = false,
+  fit = 'cover',
   label,
   initials = 'display',
   style = StyleSheet.absoluteFill,
@@ -61,7 +64,7 @@ export function MemberPhoto({
           alt=""
           recyclingKey={photo?.key}
           cachePolicy="none"
-          contentFit="cover"
+          contentFit={fit}
           style={StyleSheet.absoluteFill}
         />
       )}
