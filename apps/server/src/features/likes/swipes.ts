@@ -66,7 +66,9 @@ export async function swipe(
 
   if (outcome === 'like') events.publish(toUser, { type: 'like.new' });
   if (outcome === 'match') events.publish(toUser, { type: 'match.new', memberId: caller.id });
-  if (outcome !== 'unchanged' && outcome !== 'stillMatched') {
+  // A free member's pass changes no list, so their other devices have nothing to reload.
+  const changesLists = decision === 'like' || caller.entitlement.vip;
+  if (changesLists && outcome !== 'unchanged' && outcome !== 'stillMatched') {
     events.publish(caller.id, STALE);
   }
   return { matched: outcome === 'match' || outcome === 'stillMatched' };
