@@ -10,6 +10,7 @@ import { useHeartbeat } from '../hooks/useHeartbeat';
 import { useLikeNotices } from '../hooks/useLikeNotices';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocationRefresh } from '../hooks/useLocationRefresh';
+import { useMembershipEnd } from '../hooks/useMembershipEnd';
 import { usePush } from '../hooks/usePush';
 import { useIsMember } from './stages';
 
@@ -22,6 +23,7 @@ function MemberServices(): ReactNode {
   usePush();
   useLikeNotices();
   useFlirtNotices();
+  useMembershipEnd();
 
   return (
     <>

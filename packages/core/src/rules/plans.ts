@@ -1,4 +1,4 @@
-import { millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { PLANS, type Entitlement, type Plan, type Subscription } from './entitlement';
 
 /** In UTC, where date-fns would count in the machine's zone. 31 January leads to February's end. */
@@ -28,4 +28,11 @@ export function afterPurchase(held: Entitlement, bought: Plan, now: Date): Subsc
     state: 'active',
     currentPeriodEnd: PERIOD_END[bought](vipEnd(held) ?? now),
   };
+}
+
+const PRIVATE_MODE_WARNING_MS = 48 * millisecondsInHour;
+
+/** Private mode ends with VIP, and a member who is not out needs time to act before it does. */
+export function isPrivateModeEnding(end: Date, now: Date): boolean {
+  return end.getTime() - now.getTime() <= PRIVATE_MODE_WARNING_MS;
 }
