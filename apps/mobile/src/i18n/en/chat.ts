@@ -15,6 +15,8 @@ export const chat = {
   },
   row: {
     yours: 'You: {{body}}',
+    pending: 'Pending: {{body}}',
+    failed: 'Not sent: {{body}}',
     start: 'Say hello',
     unread_one: '{{count}} unread message',
     unread_other: '{{count}} unread messages',
@@ -28,7 +30,6 @@ export const chat = {
   conversation: {
     messages: 'Messages',
     viewProfile: 'View profile',
-    profileOf: '{{name}}, view profile',
     typing: 'typing…',
     today: 'Today',
     yesterday: 'Yesterday',
@@ -39,13 +40,12 @@ export const chat = {
     unavailable: {
       title: 'This conversation is unavailable',
       body: 'Messages can’t be read or sent here any more.',
-      action: 'Back to Chats',
     },
   },
   message: {
     you: 'You',
     spoken: '{{sender}}: {{body}}',
-    status: { pending: 'Pending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+    status: { pending: 'Pending', sent: 'Sent', read: 'Read' },
     failure: {
       unavailable: 'Not sent. This member is unavailable.',
       forbidden: 'Not sent. You can’t write here right now.',
@@ -69,6 +69,5 @@ export const chat = {
     unsupported: 'This phone couldn’t be set up for notifications. Badges still work.',
     openSettings: 'Settings',
     reminder: 'You can flirt again.',
-    open: 'Open',
   },
 } as const;
