@@ -171,8 +171,7 @@ test('1,000 members scroll by with at most 60 tiles mounted, and the place is ke
 
   const scrollToEnd = () =>
     page.getByTestId('paged-list').evaluate((list) => {
-      const scroller = list.firstElementChild;
-      scroller.scrollTop = scroller.scrollHeight;
+      list.scrollTop = list.scrollHeight;
       return list.querySelectorAll('[data-testid="member-tile"]').length;
     });
   const mounted: number[] = [];
@@ -180,7 +179,7 @@ test('1,000 members scroll by with at most 60 tiles mounted, and the place is ke
     expect
       .poll(async () => mounted.push(await scrollToEnd()) && target.isVisible(), {
         intervals: [30],
-        timeout: 80_000,
+        timeout: 60_000,
       })
       .toBe(true);
 

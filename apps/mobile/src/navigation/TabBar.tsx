@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    minWidth: sizes.disc.md - space.md,
+    minWidth: sizes.target + space.md,
     alignItems: 'center',
     gap: space.xs,
     paddingTop: space.md,

@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, body, children }: Props): ReactNode {
           </Text>
         )}
       </View>
-      {Boolean(children) && <View style={styles.block}>{children}</View>}
+      {Boolean(children) && <View style={[styles.block, styles.actions]}>{children}</View>}
     </View>
   );
 }
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   block: { width: '100%', maxWidth: sizes.dialog, gap: space.md },
+  actions: { paddingTop: space.sm },
 });

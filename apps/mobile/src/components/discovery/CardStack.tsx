@@ -98,7 +98,7 @@ export function CardStack({ cards, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { flex: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
+  stack: { flex: 1, gap: space.lg, padding: space.lg },
   cards: { flex: 1, zIndex: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.lg },
 });

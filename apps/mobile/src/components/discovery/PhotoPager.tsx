@@ -60,15 +60,19 @@ export function PhotoPager({ member, photos }: Props): ReactNode {
       <PhotoSteps total={total} current={shown} style={{ top: top + space.sm }} />
       {total > 1 && (
         <View style={[StyleSheet.absoluteFill, styles.arrows]}>
+          {shown > 0 ? (
+            <IconButton
+              look="onPhoto"
+              icon="chevron-back"
+              label={t('discovery.photos.previous')}
+              onPress={() => turn(-1)}
+            />
+          ) : (
+            <View />
+          )}
           <IconButton
             look="onPhoto"
-            icon="caret-back"
-            label={t('discovery.photos.previous')}
-            onPress={() => turn(-1)}
-          />
-          <IconButton
-            look="onPhoto"
-            icon="caret-forward"
+            icon="chevron-forward"
             label={t('discovery.photos.next')}
             onPress={() => turn(1)}
           />

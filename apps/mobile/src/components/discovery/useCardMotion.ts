@@ -87,7 +87,7 @@ export function useCardMotion({
     opacity: interpolate(Math.abs(x.get()), [exit * 0.6, exit], [1, 0], 'clamp'),
     transform: [
       { translateX: x.get() },
-      { translateY: y.get() + Math.min(sunk.get(), 1) * space.md },
+      { translateY: y.get() - sunk.get() * space.sm },
       { rotate: `${x.get() * tilt}deg` },
       { scale: 1 - sunk.get() * SCALE_PER_DEPTH },
     ],

@@ -61,7 +61,7 @@ export function MemberPhoto({
       {uri !== undefined && (
         <Image
           source={{ uri }}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={photo?.key}
           cachePolicy="none"
           contentFit={fit}

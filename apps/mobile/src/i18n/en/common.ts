@@ -84,7 +84,7 @@ export const common = {
   },
   everyone: 'Everyone',
   band: {
-    short: '{{band}} km',
+    short: '{{band}}\u00A0km',
     nearest: 'Under 1 km',
     within: 'Within {{band}} km',
     farthest: 'Over 100 km',

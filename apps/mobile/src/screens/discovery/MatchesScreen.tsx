@@ -34,12 +34,14 @@ export function MatchesScreen(): ReactNode {
     >
       <FilterChips onOpen={controls.openFilters} />
       {/* Before the grid, so that a keyboard or screen reader reaches it without passing every tile. */}
-      <Button
-        icon="albums"
-        label={t('discovery.quickMatch')}
-        onPress={() => navigation.navigate('QuickMatch')}
-        style={styles.quickMatch}
-      />
+      {members.items.length > 0 && (
+        <Button
+          icon="albums"
+          label={t('discovery.quickMatch')}
+          onPress={() => navigation.navigate('QuickMatch')}
+          style={styles.quickMatch}
+        />
+      )}
       <MemberGrid key={search.key} members={members} controls={controls} />
       {sheets}
     </Screen>
