@@ -14,7 +14,9 @@ export function pathOf(route: Route, { params = {}, query }: LooseRequest = {}) 
     encodeURIComponent(String(Reflect.get(params, name))),
   );
   const given = Object.entries(query ?? {}).filter(([, value]) => value !== undefined);
-  const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)]));
+  const search = new URLSearchParams(
+    given.map(([name, value]): [string, string] => [name, String(value)]),
+  );
   return given.length > 0 ? `${path}?${search}` : path;
 }
 
