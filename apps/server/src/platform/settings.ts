@@ -9,6 +9,17 @@ const address = (protocol: RegExp, example: string): z.ZodURL =>
 const webAddress = address(/^https?$/, 'https://example.org');
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+/** How many proxies stand in front of the server, or their addresses. */
+const proxies = z.union(
+  [
+    z.stringbool().transform(Number),
+    z.coerce.number<string>().int().min(0),
+    list.pipe(z.array(proxyAddress)),
+  ],
+  'must be true, a number of proxies, or a list of their addresses',
+);
+
 const variables = z.object({
   PORT: port.default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -27,7 +38,7 @@ const variables = z.object({
   PUBLIC_URL: address(/^https$/, 'https://example.org').optional(),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
   S3_ENDPOINT: webAddress.optional(),
   S3_BUCKET: z.string().optional(),

@@ -3,7 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SESSION_IDLE_LIMIT_MS, type IssuedSession } from './sessions';
 
 export const REFRESH_COOKIE = 'td_refresh';
-const SCOPE = { path: '/auth', httpOnly: true, sameSite: 'strict', secure: 'auto' } as const;
+const SCOPE = { path: '/auth', httpOnly: true, sameSite: 'strict' } as const;
 
 // Another site cannot set this header, so it cannot make a browser use the cookie either.
 const usesCookie = (request: FastifyRequest): boolean =>

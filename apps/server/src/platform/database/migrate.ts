@@ -30,9 +30,22 @@ const migrations = Object.fromEntries(
   ]),
 );
 
-/** Runs in one transaction under a lock, so servers that start together migrate once. */
-export async function migrate(db: Database): Promise<void> {
+export const MIGRATION_NAMES = Object.keys(SCRIPTS);
+
+/**
+ * Moves the database forward to `target` or the newest migration, and returns the one that it is
+ * then at. It runs in one transaction under a lock, so servers that start together migrate once.
+ */
+export async function migrate(db: Database, target?: string): Promise<string> {
   const provider = { getMigrations: () => Promise.resolve(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) throw new Error('The database could not be migrated.', { cause: error });
+  const migrator = new Migrator({ db, provider });
+  const newestDone = async (): Promise<string> =>
+    (await migrator.getMigrations()).findLast(({ executedAt }) => executedAt)?.name ?? '';
+
+  // The migrator would go backwards if it were asked to.
+  if (!target || target > (await newestDone())) {
+    const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
+    if (error) throw new Error('The database could not be migrated.', { cause: error });
+  }
+  return newestDone();
 }

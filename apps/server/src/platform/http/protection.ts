@@ -3,6 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 import { isLoopback, type Settings } from '../settings';
 
+/** A web page can point its own name at 127.0.0.1, but it cannot change the Host header. */
+function namesThisMachine(host = ''): boolean {
+  return isLoopback(host.replace(/:\d+$/, '').toLowerCase());
+}
+
 /** Browser-side defences, and the check that keeps a local server local. */
 export async function protect(server: FastifyInstance, settings: Settings): Promise<void> {
   await server.register(helmet, {
@@ -26,12 +31,14 @@ export async function protect(server: FastifyInstance, settings: Settings): Prom
     },
   });
 
-  server.addHook('onRequest', (request, reply, done) => {
+  server.addHook('onRequest', ({ headers, url }, reply, done) => {
     reply.header('cache-control', 'no-store');
-    // A web page can point its own name at 127.0.0.1, but it cannot change the Host header.
-    const isStranger = settings.loopbackOnly && !isLoopback(request.hostname);
-    done(
-      isStranger ? new Refusal('forbidden', 'This server answers only on localhost.') : undefined,
-    );
+    if (settings.PUBLIC_URL && headers['x-forwarded-proto'] === 'http') {
+      void reply.redirect(new URL(settings.PUBLIC_URL).origin + url, 308);
+    } else if (settings.loopbackOnly && !namesThisMachine(headers.host)) {
+      done(new Refusal('forbidden', 'This server answers only on localhost.'));
+    } else {
+      done();
+    }
   });
 }

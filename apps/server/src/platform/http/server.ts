@@ -4,8 +4,10 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Parts } from '../platform';
 import { unavailable } from '../refusal';
 import { JSON_BODY_LIMIT_BYTES, sendError } from './errors';
+import { logRequests, serveMetrics } from './observability';
 import { describeApi } from './openapi';
 import { protect } from './protection';
+import { certificateFrom, trustedProxies } from './transport';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -24,10 +26,14 @@ function acceptJsonOnly(server: FastifyInstance): void {
 export async function createHttpServer(
   parts: Parts<'settings' | 'clock' | 'log'>,
 ): Promise<FastifyInstance> {
-  const server = Fastify({
+  const { settings, clock, log } = parts;
+  const server: FastifyInstance = Fastify({
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: parts.settings.TRUST_PROXY,
+    https: certificateFrom(settings),
+    trustProxy: trustedProxies(settings),
+    // Fastify's own 503 would not have the product's error shape.
+    return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendError(parts, error, reply),
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -40,11 +46,13 @@ export async function createHttpServer(
 
   server.addHook('onRequest', (_request, reply, done) => {
     // The app's countdowns follow this clock, since a phone's may be wrong.
-    reply.header('x-server-time', parts.clock.now().getTime());
+    reply.header('x-server-time', clock.now().getTime());
     done();
   });
-  await protect(server, parts.settings);
-  await server.register(cookie);
+  logRequests(server, log);
+  if (settings.METRICS_PORT !== undefined) serveMetrics(server, settings.METRICS_PORT);
+  await protect(server, settings);
+  await server.register(cookie, { parseOptions: { secure: settings.PUBLIC_URL !== undefined } });
   await describeApi(server);
   return server;
 }

@@ -1,0 +1,72 @@
+/** Any table's rows as JSON text and back, in a form that every PostgreSQL version reads. */
+import { sql } from 'kysely';
+import type { Database } from '../database/database';
+
+const ROWS_PER_CHUNK = 1000;
+
+/** Every table of the product, each after the tables that it refers to. */
+export async function tablesInOrder(db: Database): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    with recursive depths(id, depth) as (
+      select oid, 0 from pg_class
+      where relkind = 'r' and relnamespace = current_schema()::regnamespace
+        and relname not like 'kysely%'
+      union
+      select conrelid, depth + 1 from depths
+      join pg_constraint on contype = 'f' and confrelid = id and conrelid <> id
+    )
+    select id::regclass::text as name from depths group by id order by max(depth), name`.execute(
+    db,
+  );
+  return rows.map(({ name }) => name);
+}
+
+/** Yields JSON arrays of rows. */
+export async function* readTable(trx: Database, table: string): AsyncGenerator<string> {
+  await sql`declare dump cursor for
+    select to_json(source)::text as json from ${sql.table(table)} source`.execute(trx);
+  for (;;) {
+    const { rows } = await sql<{
+      json: string;
+    }>`fetch ${sql.lit(ROWS_PER_CHUNK)} from dump`.execute(trx);
+    if (rows.length === 0) break;
+    yield `[${rows.map(({ json }) => json).join(',')}]`;
+  }
+  await sql`close dump`.execute(trx);
+}
+
+export async function insertRows(trx: Database, table: string, json: string): Promise<void> {
+  await sql`insert into ${sql.table(table)}
+    select * from json_populate_recordset(null::${sql.table(table)}, ${json}::text::json)`.execute(
+    trx,
+  );
+}
+
+/** Empties the tables and lets `load` fill them. Derived tables are loaded too, so no trigger runs. */
+export async function replaceTables(
+  trx: Database,
+  tables: string[],
+  load: () => Promise<void>,
+): Promise<void> {
+  const switchTriggers = async (state: 'enable' | 'disable'): Promise<void> => {
+    for (const table of tables) {
+      await sql`alter table ${sql.table(table)} ${sql.raw(state)} trigger user`.execute(trx);
+    }
+  };
+  await sql`truncate ${sql.join(tables.map((table) => sql.table(table)))}`.execute(trx);
+  await switchTriggers('disable');
+  await load();
+  await switchTriggers('enable');
+  await moveCountersOn(trx);
+  await sql`analyze`.execute(trx);
+}
+
+async function moveCountersOn(trx: Database): Promise<void> {
+  const { rows } = await sql<{ tableName: string; columnName: string }>`
+    select table_name, column_name from information_schema.columns
+    where table_schema = current_schema() and is_identity = 'YES'`.execute(trx);
+  for (const { tableName, columnName } of rows) {
+    await sql`select setval(pg_get_serial_sequence(${tableName}, ${columnName}),
+      max(${sql.ref(columnName)})) from ${sql.table(tableName)}`.execute(trx);
+  }
+}
