@@ -23,3 +23,10 @@ export function latestBirthdateFor(age: number, today: CalendarDate): CalendarDa
   if (monthAndDayOf(utcDate(sameDay)) !== monthAndDayOf(today)) sameDay.setUTCDate(0);
   return utcDate(sameDay);
 }
+
+const OLDEST_AGE = 120;
+
+/** A date in the future or too far back is a slip of the finger, and says nothing about age. */
+export function isPossibleBirthdate(birthdate: CalendarDate, today: CalendarDate): boolean {
+  return birthdate <= today && ageOn(birthdate, today) <= OLDEST_AGE;
+}

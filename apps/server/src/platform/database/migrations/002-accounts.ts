@@ -27,4 +27,24 @@ create table refresh_tokens (
   used_at timestamptz
 );
 create index refresh_tokens_by_session on refresh_tokens (session_id);
+
+-- The three tables below hold only keyed hashes and times, so none of them names anyone.
+create table mailed_codes (
+  key text primary key,
+  code_hash text not null,
+  tries smallint not null,
+  expires_at timestamptz not null
+);
+
+create table barred_logins (
+  hash text primary key,
+  reason text not null check (reason in ('under_age', 'suspended')),
+  -- Null bars the login for good.
+  expires_at timestamptz
+);
+
+create table spent_nonces (
+  hash text primary key,
+  expires_at timestamptz not null
+);
 `;

@@ -14,4 +14,7 @@ export interface AccountTables {
   };
   sessions: { id: Generated<string>; userId: string; createdAt: Date; refreshedAt: Date };
   refreshTokens: { hash: string; sessionId: string; usedAt: Date | null };
+  mailedCodes: { key: string; codeHash: string; tries: number; expiresAt: Date };
+  barredLogins: { hash: string; reason: 'under_age' | 'suspended'; expiresAt: Date | null };
+  spentNonces: { hash: string; expiresAt: Date };
 }

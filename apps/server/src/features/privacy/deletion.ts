@@ -1,0 +1,52 @@
+import { PURGE_AFTER_DAYS } from '@td/core/api/privacy';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Caller } from '../../platform/http/caller';
+import type { Parts } from '../../platform/platform';
+import { barLogin } from '../accounts/logins';
+import { deleteAccountRow, lockAccount } from '../accounts/queries';
+import { deletePhotoFiles } from '../photos/files';
+import { deleteSessionsOf } from '../sessions/queries';
+import { findDeletedBy, findPartnerIds, findPhotoKeys, markDeleted } from './queries';
+
+/** Hides the member and ends their sign-ins. The rest waits for the purge. */
+export async function deleteAccount(
+  caller: Caller,
+  parts: Parts<'db' | 'clock' | 'secrets' | 'events'>,
+): Promise<void> {
+  const partnerIds = await parts.db.transaction().execute(async (db) => {
+    const account = await lockAccount(db, caller.id);
+    if (!account) return [];
+    if (account.status === 'suspended') {
+      await barLogin({ ...parts, db }, account.login, 'suspended');
+    }
+    await markDeleted(db, caller.id, parts.clock.now());
+    await deleteSessionsOf(db, caller.id);
+    return findPartnerIds(db, caller.id);
+  });
+
+  parts.events.publish(caller.id, { type: 'access.changed' });
+  for (const id of partnerIds) {
+    parts.events.publish(id, { type: 'stale', topics: ['likes', 'flirts', 'conversations'] });
+  }
+}
+
+/**
+ * Files go before the rows that name them, so a purge that stops half-way, or runs on two servers
+ * at once, leaves nothing behind that the next one cannot find.
+ */
+export async function purgeDeleted({
+  db,
+  clock,
+  files,
+  log,
+}: Parts<'db' | 'clock' | 'files' | 'log'>): Promise<void> {
+  const cutoff = new Date(clock.now().getTime() - PURGE_AFTER_DAYS * millisecondsInDay);
+  for (const userId of await findDeletedBy(db, cutoff)) {
+    try {
+      await deletePhotoFiles(files, await findPhotoKeys(db, userId));
+      await deleteAccountRow(db, userId);
+    } catch (error) {
+      log.error({ err: error }, 'an account was left for the next purge');
+    }
+  }
+}
