@@ -72,7 +72,9 @@ export function usePagedQuery<P extends Page<unknown>, Item = P['items'][number]
     error: query.error,
     nextPage: query.hasNextPage ? (pending(query.isFetchNextPageError) ?? moreToCome) : 'none',
     loadMore: () => {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      const fetchNext = (): Promise<unknown> => query.fetchNextPage({ cancelRefetch: false });
+      // During a refetch the first call only waits for it, and the list will not ask twice.
+      if (query.hasNextPage) void (query.isRefetching ? fetchNext().then(fetchNext) : fetchNext());
     },
     refresh: async () => {
       if (!pages) {
