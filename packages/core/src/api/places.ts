@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from './route';
 
 export const MAX_TOWN_QUERY_LENGTH = 200;
+export const TOWN_SUGGESTIONS = 8;
 
 export const town = z.object({
   id: z.int(),

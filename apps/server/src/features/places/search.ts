@@ -1,8 +1,8 @@
+import { TOWN_SUGGESTIONS } from '@td/core/api/places';
 import { gazetteer, stringAt } from './gazetteer';
 import { plainWords, searchKey } from './spelling';
 import { townAt, type Place } from './towns';
 
-const SUGGESTIONS = 8;
 const MAX_QUALIFIERS = 3;
 
 /** A town scores its population times these, so "Roma" is Rome while "lon" is still London. */
@@ -51,8 +51,8 @@ function bestTowns(key: string, qualifiers: number[][]): Place[] {
 
     best = [...best.filter((held) => held.rank !== rank), { rank, score }]
       .sort((one, other) => other.score - one.score)
-      .slice(0, SUGGESTIONS);
-    scoreToBeat = best[SUGGESTIONS - 1]?.score ?? 0;
+      .slice(0, TOWN_SUGGESTIONS);
+    scoreToBeat = best[TOWN_SUGGESTIONS - 1]?.score ?? 0;
   }
   return best.map(({ rank }) => townAt(rank));
 }
