@@ -8,14 +8,9 @@ export function regionText({ name, region, country }: Town): string {
   return region === null || region === name ? country : `${region}, ${country}`;
 }
 
-/** The member's chosen town, or "Near you". */
-export function placeText(town: Town | null): string {
-  return town?.name ?? t('profile.place.nearYou');
-}
-
 /** "March 15, 2000". The day never becomes a moment, so no time zone can move or skip it. */
 export function birthdateText(birthdate: CalendarDate): string {
-  const [year, month = 1, day] = birthdate.split('-').map(Number);
+  const [year = 0, month = 1, day = 1] = birthdate.split('-').map(Number);
   const monthName = format(new Date(2000, month - 1, 15), 'MMMM');
   return t('profile.fields.date', { year, month: monthName, day });
 }

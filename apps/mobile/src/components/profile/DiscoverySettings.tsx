@@ -4,7 +4,7 @@ import { space } from '../../constants/theme';
 import { useSaveFilters } from '../../hooks/useFilters';
 import { useOwnProfile } from '../../hooks/useMe';
 import { t } from '../../i18n';
-import { placeText } from '../../i18n/profile';
+import { placeText } from '../../i18n/filters';
 import { SettingsGroup, SettingsRow } from '../common/SettingsRows';
 import { DistanceSlider } from '../discovery/DistanceSlider';
 import { PlaceSheet } from '../place/PlaceSheet';

@@ -87,7 +87,6 @@ export const profile = {
   },
   place: {
     title: 'Your location',
-    nearYou: 'Near you',
     current: 'Now set to {{town}}, {{region}}',
     usePosition: 'Use my position',
     positionDetail: 'Rounded to about a kilometre on this device',
