@@ -16,7 +16,7 @@ import { Avatar } from '../members/Avatar';
 export function ProfileSummary({ onEdit }: { onEdit: () => void }): ReactNode {
   const profile = useOwnProfile();
   const [photo = null] = usePhotos().photos;
-  const { genderIdentity, identityLabel, pronouns, isPrivate } = profile;
+  const { genderIdentity, identityLabel, pronouns } = profile;
   const displayName = profile.displayName ?? '';
   const age = ageOn(profile.birthdate, utcDate(serverNow()));
 
@@ -31,10 +31,7 @@ export function ProfileSummary({ onEdit }: { onEdit: () => void }): ReactNode {
           <Text preset="small" color="textSoft">
             {joinFacts(genderIdentity && identityText({ genderIdentity, identityLabel }), pronouns)}
           </Text>
-          <View style={styles.tags}>
-            {isPrivate && <Tag label={t('profile.me.private')} />}
-            {photo?.status === 'pending' && <Tag label={t('profile.me.photoPending')} />}
-          </View>
+          {photo?.status === 'pending' && <Tag label={t('profile.me.photoPending')} />}
         </View>
       </View>
       <Button
@@ -51,6 +48,5 @@ export function ProfileSummary({ onEdit }: { onEdit: () => void }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: space.lg },
   member: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  words: { flex: 1, gap: space.xs },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  words: { flex: 1, alignItems: 'flex-start', gap: space.xs },
 });

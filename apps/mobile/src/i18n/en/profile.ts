@@ -121,7 +121,6 @@ export const profile = {
     membership: 'Membership',
     free: 'Free. See what VIP adds',
     vip: 'VIP until {{date}}',
-    private: 'Private',
     photoPending: 'Photo in review',
     contact: 'Contact Us',
     contactDetail: 'Help, safety and ideas',

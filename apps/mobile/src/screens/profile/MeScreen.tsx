@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { PrivateModeRow } from '../../components/billing/PrivateModeRow';
 import { PrivateModeWarning } from '../../components/billing/PrivateModeWarning';
 import { Screen } from '../../components/common/Screen';
 import { SettingsGroup, SettingsRow } from '../../components/common/SettingsRows';
@@ -32,6 +33,7 @@ export function MeScreen(): ReactNode {
           />
         )}
         <MembershipRow />
+        <PrivateModeRow />
         <SettingsRow
           icon="settings-outline"
           title={t('profile.settings.title')}
