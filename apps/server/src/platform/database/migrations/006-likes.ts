@@ -58,10 +58,12 @@ create table like_entries (
   listed boolean not null,
   interest_mask smallint not null,
   private_until timestamptz,
-  primary key (member_id, owner_id, segment)
+  primary key (owner_id, member_id, segment)
 );
-create index like_entries_in_order on like_entries (owner_id, segment, listed, at, member_id)
-  include (interest_mask, private_until);
+create index like_entries_by_member on like_entries (member_id, owner_id);
+-- Being partial, it cannot be picked to look up one pair, which would read the whole segment.
+create index like_entries_in_order on like_entries (owner_id, segment, at, member_id)
+  include (interest_mask, private_until) where listed;
 
 -- A plan is kept, and one made while a table was still empty would read all of it for ever after.
 create function list_likes_between(one uuid, other uuid) returns void
