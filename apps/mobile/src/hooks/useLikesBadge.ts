@@ -1,3 +1,6 @@
+import { useLikesSummary } from './useLikes';
+
 export function useLikesBadge(): number {
-  return 0;
+  const unseen = useLikesSummary()?.unseen;
+  return unseen ? unseen.liked_me + unseen.mutual : 0;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useOwnProfile, useUpdateProfile } from '../../hooks/useMe';
 import { t } from '../../i18n';
-import { dateAndTimeText } from '../../i18n/time';
+import { dateAndTimeText, dateText } from '../../i18n/time';
 import { showFailure } from '../../store/toast';
 import { openUpgrade } from '../../store/upgrade';
 import { SwitchRow } from '../common/SettingsRows';
@@ -22,6 +22,7 @@ export function PrivateModeRow(): ReactNode {
       detail={
         vip && currentPeriodEnd
           ? t(isPrivate ? 'billing.private.on' : 'billing.private.off', {
+              date: dateText(currentPeriodEnd),
               when: dateAndTimeText(currentPeriodEnd),
             })
           : t('billing.private.free')

@@ -9,7 +9,12 @@ import { Touchable } from './Touchable';
 const MAX_COUNT = 999;
 
 interface Props<Value extends string> {
-  segments: readonly { value: Value; label: string; count?: number }[];
+  segments: readonly {
+    value: Value;
+    label: string;
+    count?: number; /** Shown as a dot, and spoken. */
+    news?: string;
+  }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -21,12 +26,13 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactNode {
   return (
     <View role="tablist" style={styles.track}>
-      {segments.map(({ value, label, count = 0 }) => (
+      {segments.map(({ value, label, count = 0, news }) => (
         <Touchable
           key={value}
           role="tab"
           aria-selected={value === current}
           aria-label={count > 0 ? t('common.withCount', { label, amount: count }) : label}
+          accessibilityHint={news}
           onPress={() => onChange(value)}
           style={[styles.segment, value === current && styles.selected]}
         >
@@ -34,6 +40,7 @@ export function Segments<Value extends string>({
             {label}
           </Text>
           <Badge count={count} max={MAX_COUNT} />
+          {news !== undefined && <View style={styles.news} />}
         </Touchable>
       ))}
     </View>
@@ -57,6 +64,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: space.xs,
     borderRadius: radius.sm,
+  },
+  news: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    width: space.sm,
+    height: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.teal,
   },
   selected: { backgroundColor: colors.whiteSelected },
 });

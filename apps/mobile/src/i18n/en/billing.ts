@@ -75,8 +75,8 @@ export const billing = {
   },
   private: {
     title: 'Private mode',
-    free: 'With VIP: show up only for the members you like',
-    off: 'Show up only for the members you like, until {{when}}',
+    free: 'With VIP, show up in lists only for members you like',
+    off: 'Show up in lists only for members you like, until {{date}}',
     on: 'On until {{when}}, when your VIP ends',
     warning: {
       title: 'Private mode ends soon',

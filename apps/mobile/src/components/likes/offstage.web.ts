@@ -1,0 +1,2 @@
+/** Unlike a transparent view, a hidden one is also out of the keyboard's reach. */
+export const offstage = { visibility: 'hidden' };
