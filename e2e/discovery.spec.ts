@@ -96,7 +96,9 @@ test('Widen names the smallest change, and another town is offered when none hel
 
   await button(page, 'Try another town').click();
   await page.getByRole('dialog').getByRole('textbox').fill('bogota');
-  await page.getByRole('dialog').getByText('Bogotá', { exact: true }).first().click();
+  await button(page, /^Bogotá, /)
+    .first()
+    .click();
   await expect(page.getByTestId('member-tile')).toHaveText([/Cy, 30/]);
   await expect(button(page, 'Near Bogotá. Change place')).toBeVisible();
 });
@@ -149,7 +151,7 @@ test('Who’s Online asks for location, then lists active members nearest first'
   await server.addMember({ displayName: 'Di' });
   await signIn(me, 'online');
 
-  await expect(button(page, 'Open settings')).toBeVisible();
+  await expect(button(page, /^(Allow location|Open settings)$/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Use my last place').click();
 

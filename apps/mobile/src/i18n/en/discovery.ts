@@ -94,7 +94,9 @@ export const discovery = {
     emptyBody: 'Members appear here for 5 minutes after they were last active.',
     browse: 'Browse Matches',
     permissionTitle: 'Location is off',
-    permissionBody: 'Allow location in your settings to see who’s online around you.',
+    permissionBody:
+      'Allow location to see who’s online around you. You can change this in your settings.',
+    allow: 'Allow location',
     openSettings: 'Open settings',
     useTown: 'Show members near {{town}}',
     useLastPlace: 'Use my last place',

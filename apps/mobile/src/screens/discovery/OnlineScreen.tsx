@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 
 export function OnlineScreen(): ReactNode {
   const { town, filterDistanceKm: km } = useOwnProfile();
-  const { granted, allow } = useLocationPermission();
+  const { granted, blocked, allow } = useLocationPermission();
   const [usingSavedPlace, setUsingSavedPlace] = useState(false);
   const header = {
     title: t('discovery.online.title'),
@@ -24,7 +24,10 @@ export function OnlineScreen(): ReactNode {
           title={t('discovery.online.permissionTitle')}
           body={t('discovery.online.permissionBody')}
         >
-          <Button label={t('discovery.online.openSettings')} onPress={allow} />
+          <Button
+            label={t(blocked ? 'discovery.online.openSettings' : 'discovery.online.allow')}
+            onPress={allow}
+          />
           <Button
             look="secondary"
             label={
