@@ -8,14 +8,12 @@ import type { PlanOffer } from '@td/core/api/billing';
 import type { Me } from '@td/core/api/profiles';
 import type { Entitlement, Plan } from '@td/core/rules/entitlement';
 import { t } from '../i18n';
-import { localBilling } from '../services/billing/local';
-import type { BillingService, PurchaseResult } from '../services/billing/service';
+import { localBilling as billing } from '../services/billing/local';
+import type { PurchaseResult } from '../services/billing/service';
 import { invalidate, queryClient } from '../services/queryClient';
 import { ME_KEY } from '../store/session';
 import { showFailure, showToast } from '../store/toast';
 import { setMe } from './useMe';
-
-const billing: BillingService = localBilling;
 
 /** Opens or closes every VIP gate in the app at once, and reloads what lies behind them. */
 export function applyEntitlement(entitlement: Entitlement): void {
