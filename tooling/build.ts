@@ -42,7 +42,6 @@ async function buildServer(): Promise<void> {
     external: Object.keys(root.dependencies),
     banner: {
       js: [
-        '#!/usr/bin/env node',
         "import { createRequire as requireFrom } from 'node:module';",
         'const require = requireFrom(import.meta.url);',
       ].join('\n'),

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/settings';
 import { COMMANDS } from './commands';
