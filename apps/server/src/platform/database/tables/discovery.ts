@@ -1,1 +1,18 @@
-export type DiscoveryTables = object;
+import type { CalendarDate } from '@td/core/rules/age';
+
+interface DiscoverableMember {
+  memberId: string;
+  privateUntil: Date | null;
+  birthdate: CalendarDate;
+  identityBit: number;
+  interestMask: number;
+  strip: number;
+  latCell: number;
+  lngCell: number;
+  completeness: number;
+}
+
+export interface DiscoveryTables {
+  discoverableMembers: DiscoverableMember;
+  onlineMembers: DiscoverableMember & { lastActiveAt: Date };
+}

@@ -1,0 +1,37 @@
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import type { Database } from './database';
+
+/** The `$n` that stands for each of a statement's values. */
+export type Placeholders<Values> = Record<keyof Values, RawBuilder<unknown>>;
+
+export type Statement<Values, Row> = (db: Database, values: Values) => Promise<Row[]>;
+
+/**
+ * A statement whose text is built once, for hot queries that take longer to build than to run.
+ * `types` gives each value's SQL type. Columns come back named as they are in the text.
+ */
+export function defineStatement<Values, Row>(
+  types: Record<keyof Values, string>,
+  build: (placeholders: Placeholders<Values>) => RawBuilder<Row>,
+): Statement<Values, Row> {
+  // Numbered as they are first used, since PostgreSQL refuses a value that the text leaves out.
+  const used: (keyof Values)[] = [];
+  const placeholders = new Proxy({} as Placeholders<Values>, {
+    get(_, key) {
+      const name = key as keyof Values;
+      if (!used.includes(name)) used.push(name);
+      return sql.raw(`($${used.indexOf(name) + 1}::${types[name]})`);
+    },
+  });
+  const query = build(placeholders);
+  let text: string | undefined;
+
+  return async (db, values) => {
+    text ??= query.compile(db).sql;
+    const parameters = used.map((name) => values[name]);
+    const { rows } = await db
+      .withoutPlugins()
+      .executeQuery<Row>(CompiledQuery.raw(text, parameters));
+    return rows;
+  };
+}
