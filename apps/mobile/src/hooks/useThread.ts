@@ -32,7 +32,10 @@ export function useThread(id: string): ThreadState {
   useReadReceipts(id, history);
 
   const bubbles = useMemo(() => {
-    const waiting = outbox.filter(({ conversationId }) => conversationId === id);
+    const waiting = outbox.filter(
+      ({ conversationId, state }) =>
+        conversationId === id && (history !== undefined || state !== 'sent'),
+    );
     return threadOf(myId, history, waiting);
   }, [myId, history, outbox, id]);
 

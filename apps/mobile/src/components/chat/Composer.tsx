@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     maxHeight: sizes.textArea,
     paddingVertical: space.md,
     fontSize: typography.body.fontSize,
+    lineHeight: typography.small.lineHeight,
     color: colors.text,
     // The pill shows the focus instead.
     outlineStyle: 'solid',

@@ -3,9 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, sizes, space } from '../../constants/theme';
 import type { ThreadState } from '../../hooks/useThread';
 import { t } from '../../i18n';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
 
 /** What stands in the place of a history that is loading, out of reach or empty. */
 export function ThreadPlaceholder({ thread }: { thread: ThreadState }): ReactNode {
@@ -19,7 +21,24 @@ export function ThreadPlaceholder({ thread }: { thread: ThreadState }): ReactNod
       </View>
     );
   }
-  if (status === 'ready' && bubbles.length > 0) return null;
+  if (bubbles.length > 0) {
+    if (status === 'ready') return null;
+    // The unsent messages need the room.
+    return (
+      <View style={styles.line}>
+        <Text preset="label" color="textSoft" centered>
+          {t(
+            status === 'failed'
+              ? 'chat.conversation.notLoaded'
+              : 'chat.conversation.unavailable.title',
+          )}
+        </Text>
+        {status === 'failed' && (
+          <Button look="link" label={t('common.retry')} onPress={thread.retry} />
+        )}
+      </View>
+    );
+  }
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.notice}>
@@ -46,5 +65,6 @@ const styles = StyleSheet.create({
   loading: { flex: 1, justifyContent: 'flex-end', gap: space.sm, paddingHorizontal: sizes.gutter },
   bubble: { width: '60%', height: sizes.control, borderRadius: radius.xl },
   mine: { alignSelf: 'flex-end' },
+  line: { padding: sizes.gutter },
   notice: { flexGrow: 1, paddingHorizontal: sizes.gutter },
 });

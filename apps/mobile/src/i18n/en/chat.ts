@@ -30,6 +30,7 @@ export const chat = {
   conversation: {
     messages: 'Messages',
     viewProfile: 'View profile',
+    notLoaded: 'Earlier messages couldn’t be loaded.',
     typing: 'typing…',
     today: 'Today',
     yesterday: 'Yesterday',

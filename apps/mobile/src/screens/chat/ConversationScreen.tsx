@@ -6,6 +6,7 @@ import { ConversationTitle } from '../../components/chat/ConversationTitle';
 import { Thread } from '../../components/chat/Thread';
 import type { ThreadHandle } from '../../components/chat/ThreadList';
 import { ThreadPlaceholder } from '../../components/chat/ThreadPlaceholder';
+import { Divider } from '../../components/common/Gradient';
 import { Screen } from '../../components/common/Screen';
 import { useThread } from '../../hooks/useThread';
 import { t } from '../../i18n';
@@ -50,6 +51,7 @@ function Conversation({ id }: { id: string }): ReactNode {
         )
       }
     >
+      <Divider />
       <ThreadPlaceholder thread={thread} />
       {bubbles.length > 0 && (
         <Thread
