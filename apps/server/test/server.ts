@@ -14,6 +14,8 @@ import { createTestClock } from './clock';
 import { emptyDatabase } from './database';
 import { addMember, type MemberTraits } from './members';
 
+export const TEST_SECRET = 'a secret that only tests and benchmarks use';
+
 export interface TestServerOptions {
   env?: Record<string, string>;
   ticking?: boolean;
@@ -26,7 +28,7 @@ export interface TestServerOptions {
 export async function createTestServer(db: Database, options: TestServerOptions = {}) {
   const settings = readSettings(options.env ?? {});
   const clock = createTestClock({ ticking: options.ticking ?? false });
-  const secrets = createSecrets('a secret for tests');
+  const secrets = createSecrets(TEST_SECRET);
   const log = pino({ level: 'error' });
   const storedFiles = new Map<string, Buffer>();
   const outbox: Mail[] = [];

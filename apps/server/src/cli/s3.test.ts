@@ -45,6 +45,9 @@ async function startSeaweed() {
   const endpoint = `http://127.0.0.1:${port}`;
   const bucket = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1' });
   expect((await bucket.fetch(`${endpoint}/photos`, { method: 'PUT' })).ok).toBe(true);
+  // The first write waits some ten seconds for the store to make its volumes.
+  await bucket.fetch(`${endpoint}/photos/first`, { method: 'PUT', body: Buffer.alloc(100_000) });
+  await bucket.fetch(`${endpoint}/photos/first`, { method: 'DELETE' });
   const fileCount = async () =>
     (await (await bucket.fetch(`${endpoint}/photos`)).text()).split('<Key>').length - 1;
   return { pid: store.pid, endpoint, fileCount };
