@@ -191,10 +191,17 @@ test('1,000 members scroll by with at most 60 tiles mounted, and the place is ke
   await scrollUntil(tile(page, 'Farthest'));
   expect(Math.max(...mounted)).toBeLessThanOrEqual(60);
 
+  const list = page.getByTestId('paged-list');
+  const position = () => list.evaluate(({ scrollTop, scrollHeight }) => [scrollTop, scrollHeight]);
+  await expect(button(page, 'Try another town')).toBeVisible();
+  await tile(page, 'Farthest').scrollIntoViewIfNeeded();
+  const before = await position();
   await tile(page, 'Farthest').click();
-  await expect(heading(page, 'Farthest, 30')).toBeVisible();
+  await expect(heading(page, 'Looking for')).toBeVisible();
+  expect(await position()).toEqual(before);
   await page.goBack();
   await expect(tile(page, 'Farthest')).toBeInViewport();
+  expect(await position()).toEqual(before);
 });
 
 test('a free member sees a labelled ad after ten members, and a VIP sees none', async ({

@@ -9,13 +9,15 @@ import { discoveryRoutes } from './routes/discovery';
 import { flirtsRoutes } from './routes/flirts';
 import { profileRoutes } from './routes/profile';
 import { safetyRoutes } from './routes/safety';
+import { sceneLayout, STACK_OPTIONS } from './scenes';
 import { Shell } from './Shell';
 import { useIsMember, useIsOnboarding, useIsSignedOut, useIsSuspended } from './stages';
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator({
   layout: ({ children }) => <Shell>{children}</Shell>,
-  screenOptions: { headerShown: false, animation: 'ios_from_right' },
+  screenOptions: STACK_OPTIONS,
+  screenLayout: sceneLayout,
   screens: {
     // The first screen that a stage allows is the one it starts on, so these lead.
     Welcome: { screen: WelcomeScreen, if: useIsSignedOut, linking: 'welcome' },

@@ -4,12 +4,14 @@ import { MatchesScreen } from '../screens/discovery/MatchesScreen';
 import { OnlineScreen } from '../screens/discovery/OnlineScreen';
 import { LikesScreen } from '../screens/likes/LikesScreen';
 import { MeScreen } from '../screens/profile/MeScreen';
+import { sceneLayout } from './scenes';
 import { TabBar } from './TabBar';
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   backBehavior: 'history',
   screenOptions: { headerShown: false },
+  screenLayout: sceneLayout,
   screens: {
     Matches: { screen: MatchesScreen, linking: 'matches' },
     Likes: { screen: LikesScreen, linking: 'likes' },

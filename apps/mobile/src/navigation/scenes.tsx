@@ -1,0 +1,12 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: 'ios_from_right',
+};
+
+/** Wraps every screen. A phone hides covered screens by itself. */
+export function sceneLayout({ children }: { children: ReactElement }): ReactElement {
+  return children;
+}
