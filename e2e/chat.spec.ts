@@ -1,0 +1,72 @@
+import { discoveryApi } from '@td/core/api/discovery';
+import { profilesApi } from '@td/core/api/profiles';
+import { addHours } from 'date-fns';
+import { flirt } from '../apps/server/test/flirts';
+import { expectAccessible } from './support/accessibility';
+import { bubble, bubbles, messageField, write } from './support/chat';
+import { expect, test } from './support/test';
+
+test('check 11: after VIP expired yesterday, Chats shows the upgrade prompt and private mode is off', async ({
+  server,
+  signIn,
+  page,
+  otherPage,
+}) => {
+  const vipUntil = addHours(server.clock.now(), 1);
+  const ada = await server.addMember({
+    displayName: 'Ada',
+    plan: 'week',
+    vipUntil,
+    isPrivate: true,
+  });
+  const bo = await server.addMember({ displayName: 'Bo' });
+  expect((await bo.call(discoveryApi.members)).items).toEqual([]);
+  server.clock.set(addHours(vipUntil, 24));
+
+  await signIn(ada, 'chats');
+  await expect(page.getByRole('heading', { name: 'Chat with VIP' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: /^Me/ }).click();
+  await expect(page.getByRole('switch', { name: /Private mode/ })).not.toBeChecked();
+
+  expect((await ada.call(profilesApi.me)).profile).toMatchObject({ isPrivate: false });
+  await signIn(bo, 'matches', otherPage);
+  await expect(otherPage.getByRole('button', { name: /^Ada, 30/ })).toBeVisible();
+});
+
+test('a VIP answers a flirt, and the free member reads it, upgrades and replies', async ({
+  server,
+  signIn,
+  page,
+  otherPage,
+}) => {
+  const ada = await server.addMember({ displayName: 'Ada', plan: 'month' });
+  const bo = await server.addMember({ displayName: 'Bo' });
+  await signIn(bo, 'chats', otherPage);
+  await signIn(ada, `members/${bo.id}`);
+  const chat = page.getByRole('button', { name: 'Chat with Bo' });
+  await chat.click();
+  await expect(page.getByText('Chat opens when you like each other')).toBeVisible();
+
+  await flirt(bo, ada);
+  await chat.click();
+  await write(page, 'Thanks for the <b>wink</b>');
+
+  await expect(otherPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
+  await otherPage.getByRole('button', { name: /^Ada, 1 unread message/ }).click();
+  await expect(bubbles(otherPage)).toContainText(['Thanks for the <b>wink</b>']);
+  await expect(bubble(page, 'wink')).toHaveAccessibleName(/Read$/);
+  await expect(messageField(otherPage)).toBeHidden();
+  await expectAccessible(otherPage);
+
+  for (const name of ['Upgrade to reply', 'Continue', 'Start VIP', 'Done']) {
+    await otherPage.getByRole('button', { name }).click();
+  }
+  await write(otherPage, 'You’re welcome');
+  await expect(bubbles(page)).toContainText(['wink', 'You’re welcome']);
+
+  await otherPage.getByRole('button', { name: 'Back' }).click();
+  await expect(otherPage.getByRole('button', { name: /^Ada, You: You’re welcome/ })).toBeVisible();
+  await expect(otherPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
+  await expectAccessible(otherPage);
+});
