@@ -74,7 +74,7 @@ export function ThumbTrack({ min, max, thumbs, onCommit }: Props): ReactNode {
             <View
               key={label}
               accessible
-              role="slider"
+              // Not `role="slider"`, which VoiceOver cannot adjust.
               accessibilityRole="adjustable"
               tabIndex={0}
               aria-label={label}
