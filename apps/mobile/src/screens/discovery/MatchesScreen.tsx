@@ -11,6 +11,7 @@ import { useSearchSheets } from '../../components/discovery/useSearchSheets';
 import { shadows, sizes, space } from '../../constants/theme';
 import { useSearch } from '../../hooks/useFilters';
 import { useNearbyMembers } from '../../hooks/useNearbyMembers';
+import { whenEmpty } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 
 export function MatchesScreen(): ReactNode {
@@ -18,6 +19,13 @@ export function MatchesScreen(): ReactNode {
   const members = useNearbyMembers();
   const search = useSearch();
   const { sheets, ...controls } = useSearchSheets();
+  const quickMatch = {
+    icon: 'albums',
+    label: t('discovery.quickMatch'),
+    onPress: () => navigation.navigate('QuickMatch'),
+  } as const;
+  // Floating, it would cover the buttons of an empty or failed list on a small phone.
+  const floats = members.items.length > 0 || whenEmpty(members).state === 'loading';
 
   return (
     <Screen
@@ -25,23 +33,19 @@ export function MatchesScreen(): ReactNode {
       title={t('discovery.matches')}
       subtitle={<PlaceButton onPress={controls.openPlace} />}
       action={
-        <IconButton
-          icon="options-outline"
-          label={t('discovery.filters.title')}
-          onPress={controls.openFilters}
-        />
+        <>
+          {!floats && <IconButton {...quickMatch} />}
+          <IconButton
+            icon="options-outline"
+            label={t('discovery.filters.title')}
+            onPress={controls.openFilters}
+          />
+        </>
       }
     >
       <FilterChips onOpen={controls.openFilters} />
       {/* Before the grid, so that a keyboard or screen reader reaches it without passing every tile. */}
-      {members.items.length > 0 && (
-        <Button
-          icon="albums"
-          label={t('discovery.quickMatch')}
-          onPress={() => navigation.navigate('QuickMatch')}
-          style={styles.quickMatch}
-        />
-      )}
+      {floats && <Button {...quickMatch} style={styles.quickMatch} />}
       <MemberGrid key={search.key} members={members} controls={controls} />
       {sheets}
     </Screen>
