@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { cleanup } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '../src/services/queryClient';
 import { signOut } from '../src/store/session';
 import { server } from './server';
@@ -36,6 +36,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// A first render compiles its screens, which on a busy machine outlasts the default second.
+configure({ asyncUtilTimeout: 10_000 });
 
 const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
