@@ -24,7 +24,10 @@ export function useFlirtQuota(): UseQueryResult<Quota> {
 
 /** When this member can be flirted with again. One request answers for every button in a list. */
 export function useFlirtAgainAt(memberId: string): string | undefined {
-  return useQuery(recentQuery).data?.items.find((item) => item.memberId === memberId)?.againAt;
+  const recent = useQuery(recentQuery).data?.items.find((item) => item.memberId === memberId);
+  const nextFreeAt = useFlirtQuota().data?.nextFreeAt;
+  // Where the quota is used up as well, the later time is the true one.
+  return recent && nextFreeAt && nextFreeAt > recent.againAt ? nextFreeAt : recent?.againAt;
 }
 
 /** Shows a flirt as sent without waiting for the next fetch. */

@@ -2,6 +2,8 @@ import type { Card } from '@td/core/api/shapes';
 import type { Quota } from '@td/core/rules/flirts';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { useFlirtAgainAt, useFlirtQuota } from '../../hooks/useFlirtQuota';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -39,7 +41,11 @@ function faceOf(
   if (againAt) {
     const wait = waitText(againAt, now);
     const label = t(look === 'wide' ? 'flirts.button.againWide' : 'flirts.button.again', { wait });
-    return { icon: 'checkmark', label, spoken: t('flirts.button.spoken.again', { name, wait }) };
+    return {
+      icon: 'hourglass-outline',
+      label,
+      spoken: t('flirts.button.spoken.again', { name, wait }),
+    };
   }
   if (quota?.nextFreeAt) {
     const wait = waitText(quota.nextFreeAt, now);
@@ -68,16 +74,22 @@ export function FlirtButton(props: Props): ReactNode {
   const now = useServerNow((againAt ?? quota?.nextFreeAt) ? stepMs : undefined);
 
   const { icon, label, spoken } = faceOf(props, { online, quota, againAt, now });
-  const shared = { icon, disabled: !online, onPress: () => openFlirt(member) };
-  return look === 'icon' ? (
-    <IconButton label={spoken} {...shared} />
-  ) : (
+  const shared = { disabled: !online, onPress: () => openFlirt(member) };
+  if (look === 'icon') return <IconButton icon={icon} label={spoken} {...shared} />;
+
+  // On a small phone the action bar has room for the longer labels only without their icon.
+  const isTight = look === 'bar' && (!online || againAt !== undefined);
+  return (
     <Button
       look="secondary"
       compact={look !== 'wide'}
+      icon={isTight ? undefined : icon}
       label={label}
       aria-label={spoken}
+      style={look === 'bar' && styles.bar}
       {...shared}
     />
   );
 }
+
+const styles = StyleSheet.create({ bar: { paddingHorizontal: space.sm } });

@@ -57,7 +57,11 @@ export function FlirtSent({ member, kind, againAt }: Props): ReactNode {
         <Animated.View style={[StyleSheet.absoluteFill, styles.ring, ripple]} />
         <Avatar member={{ ...member, online: false }} size="xl" ringed />
         <Animated.View style={[styles.gesture, flight]}>
-          <Icon name={kind ? GESTURE_ICONS[kind] : 'checkmark'} size="lg" color="onAccent" />
+          <Icon
+            name={kind ? `${GESTURE_ICONS[kind]}-outline` : 'checkmark'}
+            size="lg"
+            color="onAccent"
+          />
         </Animated.View>
       </View>
       <Text preset="heading" color="cream" centered>

@@ -48,16 +48,13 @@ function DraftSheet({ draft }: { draft: FlirtDraft }): ReactNode {
     return () => clearTimeout(timer);
   }, [isSuccess]);
 
-  const sheet = {
-    visible: isOpen,
-    onClose: closeFlirt,
-    title: t('flirts.sheet.title', { name: member.displayName }),
-  };
+  const name = member.displayName;
+  const sheet = { visible: isOpen, onClose: closeFlirt };
   // The socket can tell of a flirt before its own answer does, so wait for that.
   if (againAt && !isPending) {
     const done = <Button look="secondary" label={t('common.done')} onPress={closeFlirt} />;
     return (
-      <Sheet {...sheet} footer={done}>
+      <Sheet {...sheet} title={t('flirts.sent.heading', { name })} footer={done}>
         <FlirtSent member={member} kind={isSuccess ? sentKind : undefined} againAt={againAt} />
       </Sheet>
     );
@@ -78,7 +75,7 @@ function DraftSheet({ draft }: { draft: FlirtDraft }): ReactNode {
     </>
   );
   return (
-    <Sheet {...sheet} footer={footer}>
+    <Sheet {...sheet} title={t('flirts.sheet.title', { name })} footer={footer}>
       <GesturePicker value={kind} onChange={setKind} disabled={isPending} />
       {atLimit ? <QuotaStatus quota={quota} /> : <FlirtTerms member={member} quota={quota} />}
     </Sheet>

@@ -30,11 +30,7 @@ export function GesturePicker({ value, onChange, disabled }: Props): ReactNode {
             onPress={() => onChange(kind)}
             style={[styles.tile, chosen && styles.chosen]}
           >
-            <Icon
-              name={chosen ? GESTURE_ICONS[kind] : `${GESTURE_ICONS[kind]}-outline`}
-              size="lg"
-              color="cream"
-            />
+            <Icon name={`${GESTURE_ICONS[kind]}-outline`} size="lg" />
             <Text preset="small" color={ink}>
               {t(`flirts.kind.${kind}`)}
             </Text>

@@ -39,6 +39,7 @@ export const flirts = {
   },
   sent: {
     title: { wink: 'Wink sent', wave: 'Wave sent', rose: 'Rose sent', coffee: 'Coffee suggested' },
+    heading: 'Your flirt to {{name}}',
     earlier: 'Flirt sent',
     again: 'You can flirt with {{name}} again in {{wait}}.',
   },
