@@ -2,6 +2,7 @@ import { discoveryApi } from '@td/core/api/discovery';
 import { profilesApi } from '@td/core/api/profiles';
 import { addHours } from 'date-fns';
 import { flirt } from '../apps/server/test/flirts';
+import { like } from '../apps/server/test/likes';
 import { expectAccessible } from './support/accessibility';
 import { bubble, bubbles, messageField, write } from './support/chat';
 import { expect, test } from './support/test';
@@ -69,4 +70,45 @@ test('a VIP answers a flirt, and the free member reads it, upgrades and replies'
   await expect(otherPage.getByRole('button', { name: /^Ada, You: You’re welcome/ })).toBeVisible();
   await expect(otherPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
   await expectAccessible(otherPage);
+});
+
+test('a chat opens from a new match, and its menu opens the profile', async ({
+  server,
+  signIn,
+  page,
+}) => {
+  const ada = await server.addMember({ plan: 'week' });
+  const bo = await server.addMember({ displayName: 'Bo' });
+  await like(bo, ada);
+  await signIn(ada, `members/${bo.id}`);
+  await page.getByRole('button', { name: 'Like', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Chat with Bo' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Say hello to Bo')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: /options.*Bo/i }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'View profile' }).click();
+  await expect(page.getByRole('heading', { name: 'Bo, 30' })).toBeVisible();
+});
+
+test('signing out takes the phone’s token with it, and the next member starts without', async ({
+  server,
+  signIn,
+  page,
+}) => {
+  const devices = () => server.db.selectFrom('devices').selectAll().execute();
+  const notifications = page.getByRole('switch', { name: /Notifications/ });
+  await signIn(await server.addMember(), 'settings');
+  await notifications.click();
+  await expect(notifications).toBeChecked();
+  expect(await devices()).toHaveLength(1);
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(devices).toEqual([]);
+
+  await signIn(await server.addMember(), 'settings');
+  await expect(notifications).not.toBeChecked();
+  expect(await devices()).toEqual([]);
 });
