@@ -54,6 +54,12 @@ export const gradients = {
   intoPage: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)', colors.page],
 } as const;
 
+/** The drawn people on Welcome. */
+export const figures = {
+  skins: ['#EEBF98', '#9A6240', '#DBA27A'],
+  hair: ['#5A2150', '#15110F', '#1D3557'],
+} as const;
+
 export const shadows = {
   glow: '0 4px 18px rgba(4, 167, 199, 0.35)',
   lifted: '0 6px 20px rgba(0, 0, 0, 0.55)',

@@ -10,6 +10,8 @@ function namesThisMachine(host = ''): boolean {
 
 /** Browser-side defences, and the check that keeps a local server local. */
 export async function protect(server: FastifyInstance, settings: Settings): Promise<void> {
+  const signInOrigins =
+    settings.GOOGLE_CLIENT_IDS.length > 0 ? [new URL(settings.GOOGLE_ISSUER).origin] : [];
   await server.register(helmet, {
     strictTransportSecurity: settings.PUBLIC_URL !== undefined,
     // Platform sign-in answers through a pop-up.
@@ -23,7 +25,7 @@ export async function protect(server: FastifyInstance, settings: Settings): Prom
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'"],
-        connectSrc: ["'self'", 'blob:', 'data:'],
+        connectSrc: ["'self'", 'blob:', 'data:', ...signInOrigins],
         baseUri: ["'none'"],
         formAction: ["'none'"],
         frameAncestors: ["'none'"],
