@@ -45,10 +45,11 @@ export const safety = {
     sentTitle: 'Thank you for telling us',
     sentBody:
       'A moderator will look at your report. If you’re in danger, call your local emergency number.',
-    nowBlocked: 'They’re blocked, and can’t see you or reach you.',
+    sentAndBlocked:
+      'They’re blocked, and a moderator will look at your report. If you’re in danger, call your local emergency number.',
   },
   reason: {
-    harassment: { title: 'Harassment', detail: 'Threats, insults or not taking no' },
+    harassment: { title: 'Harassment', detail: 'Threats, insults or pestering' },
     transphobia: { title: 'Transphobia', detail: 'Slurs, misgendering or hate' },
     fetishising: { title: 'Fetishising', detail: 'Treating someone as a kink, or prying' },
     outing: { title: 'Outing', detail: 'Exposing someone, or threatening to' },

@@ -6,7 +6,8 @@ const STYLE = `
   :root { color-scheme: dark; }
   body {
     max-width: 40rem; margin: 0 auto; padding: 2rem 1rem;
-    font: 1rem/1.5 system-ui, sans-serif; color: #ccc; overflow-wrap: anywhere;
+    font: 1rem/1.5 -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    color: #ccc; overflow-wrap: anywhere;
     background: #000 radial-gradient(#fcd3aa0d 1px, transparent 1.5px) 0 0 / 20px 20px;
   }
   h1 { margin: 0; font-size: 1.75rem; line-height: 1.2; color: #fff; }

@@ -1,0 +1,14 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Scope = Page | Locator;
+
+export const button = (scope: Scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+
+export const heading = (scope: Scope, name: string) =>
+  scope.getByRole('heading', { name, exact: true });
+
+export const dialog = (scope: Scope, name: string) => scope.getByRole('dialog', { name });
+
+/** A member's tile or row in a list. */
+export const tile = (scope: Scope, name: string) => button(scope, new RegExp(`^${name}, \\d+`));
