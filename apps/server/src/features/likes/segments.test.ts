@@ -1,11 +1,13 @@
 import { billingApi } from '@td/core/api/billing';
 import { likesApi } from '@td/core/api/likes';
+import { privacyApi } from '@td/core/api/privacy';
 import { profilesApi } from '@td/core/api/profiles';
 import { LIKE_SEGMENTS } from '@td/core/rules/likes';
 import { cellOf } from '@td/core/rules/place';
 import { describe, expect, test, vi } from 'vitest';
 import { addLikers, everyoneIn, like, likesOf, pass, undo } from '../../../test/likes';
 import { kmAway, type TestMember } from '../../../test/members';
+import { suspend } from '../../../test/safety';
 import { setUpServer } from '../../../test/setup';
 
 const server = setUpServer();
@@ -76,11 +78,23 @@ describe('the segments', () => {
     });
   });
 
-  test.each(['suspended', 'deleted'] as const)('lose a member who is %s', async (status) => {
-    const ash = await addVip();
-    const [, cam] = [await addLiker(ash), await addLiker(ash)];
+  test.each([
+    [
+      'suspended',
+      async (member: TestMember) => suspend(await server.addMember({ role: 'moderator' }), member),
+    ],
+    ['deleted', (member: TestMember) => member.call(privacyApi.deleteAccount)],
+  ])('lose a member who is %s, live', async (_, remove) => {
+    const ash = await server.addMember({ plan: 'week', online: true });
+    const [bo, cam] = [await addLiker(ash), await addLiker(ash)];
     await like(ash, cam);
-    await server.db.updateTable('users').set({ status }).where('id', '<>', ash.id).execute();
+    for (const member of [bo, cam]) {
+      const heard = server.eventsFor(ash.id).length;
+      await remove(member);
+      expect(server.eventsFor(ash.id).slice(heard)).toEqual([
+        { type: 'stale', topics: expect.arrayContaining(['likes']) },
+      ]);
+    }
 
     for (const segment of LIKE_SEGMENTS) {
       expect(await likesOf(ash, segment)).toMatchObject({ items: [], count: 0 });

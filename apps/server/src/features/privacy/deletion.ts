@@ -5,29 +5,27 @@ import type { Parts } from '../../platform/platform';
 import { barLogin } from '../accounts/logins';
 import { deleteAccountRow, lockAccount } from '../accounts/queries';
 import { deletePhotoFiles } from '../photos/files';
+import { refreshContacts } from '../safety/contacts';
 import { deleteSessionsOf } from '../sessions/queries';
-import { findDeletedBy, findPartnerIds, findPhotoKeys, markDeleted } from './queries';
+import { findDeletedBy, findPhotoKeys, markDeleted } from './queries';
 
 /** Hides the member and ends their sign-ins. The rest waits for the purge. */
 export async function deleteAccount(
   caller: Caller,
   parts: Parts<'db' | 'clock' | 'secrets' | 'events'>,
 ): Promise<void> {
-  const partnerIds = await parts.db.transaction().execute(async (db) => {
+  await parts.db.transaction().execute(async (db) => {
     const account = await lockAccount(db, caller.id);
-    if (!account) return [];
+    if (!account) return;
     if (account.status === 'suspended') {
       await barLogin({ ...parts, db }, account.login, 'suspended');
     }
     await markDeleted(db, caller.id, parts.clock.now());
     await deleteSessionsOf(db, caller.id);
-    return findPartnerIds(db, caller.id);
   });
 
   parts.events.publish(caller.id, { type: 'access.changed' });
-  for (const id of partnerIds) {
-    parts.events.publish(id, { type: 'stale', topics: ['likes', 'flirts', 'conversations'] });
-  }
+  await refreshContacts(parts, caller.id);
 }
 
 /**

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/database';
 
 /** Frees the login at once, so that the address can sign up afresh. */
@@ -8,15 +7,6 @@ export async function markDeleted(trx: Database, userId: string, now: Date): Pro
     .set({ status: 'deleted', deletedAt: now, authUid: null, email: null, passwordHash: null })
     .where('id', '=', userId)
     .execute();
-}
-
-/** Everyone who has a match or a conversation with the member. */
-export async function findPartnerIds(db: Database, userId: string): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select user_b as id from matches where active and user_a = ${userId}
-    union select user_a from matches where active and user_b = ${userId}
-    union select other_id from conversation_sides where user_id = ${userId}`.execute(db);
-  return rows.map(({ id }) => id);
 }
 
 export async function findDeletedBy(db: Database, cutoff: Date): Promise<string[]> {
