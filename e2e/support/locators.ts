@@ -12,3 +12,6 @@ export const dialog = (scope: Scope, name: string) => scope.getByRole('dialog', 
 
 /** A member's tile or row in a list. */
 export const tile = (scope: Scope, name: string) => button(scope, new RegExp(`^${name}, \\d+`));
+
+export const field = (scope: Scope, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });

@@ -2,6 +2,7 @@ import { hasModerator } from '../features/moderation/account-queries';
 import { makeModerator } from '../features/moderation/appoint';
 import { readSettings } from '../platform/settings';
 import { backUp, restore } from './backup';
+import { runDemo } from './demo';
 import { withPlatform } from './platform';
 import { serve } from './serve';
 
@@ -25,6 +26,10 @@ export const COMMANDS: Record<string, Command> = {
         }
         await serve(platform, (url) => platform.log.info(`Listening at ${url}`));
       }),
+  },
+  demo: {
+    summary: 'The same, with fictional members, in a data folder of its own',
+    run: () => runDemo(process.env),
   },
   moderator: {
     argument: 'EMAIL',

@@ -1,8 +1,8 @@
 export const account = {
   welcome: {
     title: 'Date as yourself',
-    body: 'For trans people, and those who want to date them.',
-    promise: 'Nobody sees where you are, only roughly how far.',
+    body: 'For trans people, and those who want\u00A0to\u00A0date\u00A0them.',
+    promise: 'Others see a rough distance, never your place.',
     google: 'Continue with Google',
     apple: 'Continue with Apple',
     email: 'Sign up with email',

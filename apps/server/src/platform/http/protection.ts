@@ -14,8 +14,8 @@ export async function protect(server: FastifyInstance, settings: Settings): Prom
     settings.GOOGLE_CLIENT_IDS.length > 0 ? [new URL(settings.GOOGLE_ISSUER).origin] : [];
   await server.register(helmet, {
     strictTransportSecurity: settings.PUBLIC_URL !== undefined,
-    // Platform sign-in answers through a pop-up.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Any opener policy would cut off the pop-up in which a sign-in provider sends the app back.
+    crossOriginOpenerPolicy: signInOrigins.length === 0,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
