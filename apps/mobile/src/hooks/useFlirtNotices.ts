@@ -19,6 +19,7 @@ async function announceFlirt(id: string, onView: () => void): Promise<void> {
   const did = t(`flirts.did.received.${sender.relation.flirtedMe.kind}`);
   showToast({
     message: t('flirts.named', { name: sender.displayName, did }),
+    tone: 'flirt',
     action: { label: t('flirts.view'), onPress: onView },
   });
 }

@@ -4,7 +4,7 @@ import { resetOnSignOut } from './session';
 
 export interface Toast {
   message: string;
-  tone?: 'info' | 'success' | 'error';
+  tone?: 'info' | 'success' | 'error' | 'flirt';
   action?: { label: string; onPress: () => void };
 }
 

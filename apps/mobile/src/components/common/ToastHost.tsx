@@ -16,6 +16,7 @@ const ICONS = {
   info: { name: 'information-circle', color: 'cream' },
   success: { name: 'checkmark-circle', color: 'online' },
   error: { name: 'alert-circle', color: 'danger' },
+  flirt: { name: 'sparkles', color: 'cream' },
 } as const;
 
 /** The root and every overlay have one, and the one in front shows the toast. */

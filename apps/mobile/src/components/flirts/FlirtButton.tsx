@@ -33,7 +33,6 @@ function faceOf(
   { member: { displayName: name }, look }: Props,
   { online, quota, againAt, now }: Standing,
 ): { icon: IconName; label: string; spoken: string } {
-  const roomy = look !== 'bar';
   if (!online) {
     const spoken = t('flirts.button.spoken.offline', { name });
     return { icon: 'cloud-offline-outline', label: t('flirts.button.offline'), spoken };
@@ -49,7 +48,8 @@ function faceOf(
   }
   if (quota?.nextFreeAt) {
     const wait = waitText(quota.nextFreeAt, now);
-    const label = roomy ? t('flirts.button.next', { wait }) : countdownText(quota.nextFreeAt, now);
+    const label =
+      look === 'bar' ? countdownText(quota.nextFreeAt, now) : t('flirts.button.next', { wait });
     return { icon: 'time-outline', label, spoken: t('flirts.button.spoken.next', { name, wait }) };
   }
   const label = t(`flirts.button.${LABELS[look]}`);
@@ -59,7 +59,10 @@ function faceOf(
   }
   return {
     icon: 'sparkles',
-    label: t(roomy ? 'flirts.button.withLeftWide' : 'flirts.button.withLeft', { label, count }),
+    label: t(look === 'wide' ? 'flirts.button.withLeftWide' : 'flirts.button.withLeft', {
+      label,
+      count,
+    }),
     spoken: t('flirts.button.spoken.left', { name, count }),
   };
 }
