@@ -82,6 +82,10 @@ test('a free member receives the very same bytes whichever of two members liked 
   const whenFirstLiked = await record(viewer, cast, cast[0]);
 
   expect(await record(viewer, cast, cast[1])).toEqual(whenFirstLiked);
+  for (const route of ['/members', '/online', `/members/${cast[0].id}`]) {
+    const body = expect.stringContaining(cast[0].displayName);
+    expect(whenFirstLiked).toContainEqual(expect.objectContaining({ route, body }));
+  }
   expect(whenFirstLiked).toContainEqual(
     expect.objectContaining({ frames: [{ type: 'like.new' }] }),
   );
