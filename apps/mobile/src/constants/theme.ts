@@ -46,11 +46,11 @@ export const gradients = {
   underline: [colors.clear, colors.cream, colors.clear],
   /** Keeps white text readable at the foot of any photo. */
   photoShade: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.62)', 'rgba(0, 0, 0, 0.9)'],
-  /** Behind the silhouettes that stand in for hidden likes. */
-  lagoon: ['#7FD6E3', colors.tealDark],
-  peach: [colors.cream, '#D9835B'],
-  rose: ['#F7B6CB', '#B5618C'],
-  lilac: ['#BDB6F2', '#6A62B8'],
+  /** Behind the silhouettes that stand in for hidden likes. Muted, since a blur saturates. */
+  lagoon: ['#9CC7CD', '#3F7A85'],
+  peach: ['#E9D3BE', '#BE9078'],
+  rose: ['#E3C0CB', '#A2788E'],
+  lilac: ['#BFBBDD', '#74709F'],
   intoPage: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)', colors.page],
 } as const;
 

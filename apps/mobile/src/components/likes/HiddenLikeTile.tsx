@@ -11,7 +11,7 @@ import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 
 const BACKDROPS = ['lagoon', 'peach', 'rose', 'lilac', 'peach', 'lagoon'] as const;
-const BLUR = 45;
+const BLUR = 50;
 
 interface Props {
   /** The art depends on the tile's place and on nothing else. */
@@ -35,7 +35,7 @@ export function HiddenLikeTile({ place, more }: Props): ReactNode {
           <Ellipse cx={44} cy={43} rx={15} ry={19} fill={colors.text} opacity={0.55} />
         </Svg>
       </View>
-      <BlurView intensity={BLUR} tint="dark" style={[StyleSheet.absoluteFill, styles.rounded]} />
+      <BlurView intensity={BLUR} tint="default" style={[StyleSheet.absoluteFill, styles.rounded]} />
       <View style={styles.lock}>
         <Icon name="lock-closed" color="text" />
       </View>

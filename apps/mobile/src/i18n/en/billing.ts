@@ -75,8 +75,8 @@ export const billing = {
   },
   private: {
     title: 'Private mode',
-    free: 'With VIP, show up in lists only for members you like',
-    off: 'Show up in lists only for members you like, until {{date}}',
+    free: 'With VIP, only members you like can find you by browsing',
+    off: 'Let only members you like find you by browsing, until {{date}}',
     on: 'On until {{when}}, when your VIP ends',
     warning: {
       title: 'Private mode ends soon',
