@@ -78,6 +78,8 @@ export function createLocalLimit(limit: Limit, clock: Clock): (subject: string) 
       if (endsAt > now) break;
       windows.delete(key);
     }
+    // Unless the clock was set back, which can leave one behind a window that is not over.
+    if ((windows.get(subject)?.endsAt ?? Infinity) <= now) windows.delete(subject);
     const window = windows.get(subject) ?? { uses: 0, endsAt: now + limit.windowMs };
     windows.set(subject, window);
     if (++window.uses > limit.max) throw pastLimit(limit, new Date(window.endsAt));
