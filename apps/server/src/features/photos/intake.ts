@@ -9,15 +9,17 @@ import { processPhoto } from './processing';
 const FIELD = photosApi.upload.upload;
 /** A photo, and room for the form around it. */
 const MAX_REQUEST_BYTES = PHOTO_LIMITS.bytes + 64 * 1024;
-const MAX_BYTES_IN_MEMORY = 4 * MAX_REQUEST_BYTES;
+const MEBIBYTE = 2 ** 20;
+const MAX_MEBIBYTES_IN_MEMORY = 24;
 const MAX_WAIT_MS = 30_000;
 
 const busy = new Refusal('try_later', 'Many photos are arriving right now. Try again shortly.');
-const memory = withTimeout(new Semaphore(MAX_BYTES_IN_MEMORY), MAX_WAIT_MS, busy);
+// Not in bytes: each release of this semaphore loops once for every unit that is free.
+const memory = withTimeout(new Semaphore(MAX_MEBIBYTES_IN_MEMORY), MAX_WAIT_MS, busy);
 const turns = new Map<string, Mutex>();
 
 function tooLarge(): Refusal {
-  return new Refusal('too_large', `A photo may be at most ${PHOTO_LIMITS.bytes / 2 ** 20} MiB.`);
+  return new Refusal('too_large', `A photo may be at most ${PHOTO_LIMITS.bytes / MEBIBYTE} MiB.`);
 }
 
 function noPhoto(): Refusal {
@@ -65,7 +67,8 @@ export async function receivePhoto(userId: string, request: FastifyRequest): Pro
 
   try {
     if (declaredBytes > MAX_REQUEST_BYTES) throw tooLarge();
-    return await inTurn(userId, () => memory.runExclusive(receive, declaredBytes));
+    const mebibytes = Math.ceil(declaredBytes / MEBIBYTE);
+    return await inTurn(userId, () => memory.runExclusive(receive, mebibytes));
   } finally {
     // Discards what is still on its way. Closing instead could cost the sender our answer.
     request.raw.unpipe().resume();
