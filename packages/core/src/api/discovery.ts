@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { flirtRelationShape } from './flirts';
 import { filterAge, filterDistanceKm, identityChoices } from './profiles';
 import { defineRoute } from './route';
-import { card, id, identity, instant, pageOf, pageQuery, photo } from './shapes';
+import { card, id, identity, pageOf, pageQuery, photo } from './shapes';
 
 /** Saved filters fill what is left out. */
 const filterQuery = z.object({
@@ -34,9 +35,7 @@ export type Widening = z.output<typeof widening>;
 const relation = z.object({
   swipe: z.enum(['like', 'pass']).nullable(),
   matched: z.boolean(),
-  flirtedMe: z.object({ kind: z.enum(['wink', 'wave', 'rose', 'coffee']), at: instant }).nullable(),
-  /** Null when the viewer may flirt with this member now, quota allowing. */
-  flirtAgainAt: instant.nullable(),
+  ...flirtRelationShape.shape,
   chat: z.enum(['open', 'vip_required', 'closed']),
   conversationId: id.nullable(),
 });
