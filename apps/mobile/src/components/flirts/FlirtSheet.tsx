@@ -3,6 +3,7 @@ import type { FlirtKind } from '@td/core/rules/flirts';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFlirtAgainAt, useFlirtQuota } from '../../hooks/useFlirtQuota';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOwnProfile } from '../../hooks/useMe';
 import { useSendFlirt } from '../../hooks/useSendFlirt';
 import { t } from '../../i18n';
 import { failureText, isFailure, toFailure } from '../../services/api/failure';
@@ -14,6 +15,7 @@ import { FlirtSent } from './FlirtSent';
 import { FlirtTerms } from './FlirtTerms';
 import { GesturePicker } from './GesturePicker';
 import { MoreFlirtsButton } from './MoreFlirtsButton';
+import { Note } from './Note';
 import { QuotaStatus } from './QuotaStatus';
 
 const CONFIRMATION_MS = 1800;
@@ -38,6 +40,7 @@ function DraftSheet({ draft }: { draft: FlirtDraft }): ReactNode {
   const isOpen = useFlirtStore((state) => state.isOpen);
   const [kind, setKind] = useState<FlirtKind>('wink');
   const online = useIsOnline();
+  const { isPrivate } = useOwnProfile();
   const quota = useFlirtQuota().data;
   const againAt = useFlirtAgainAt(member.id);
   const { mutate: send, variables: sentKind, error, isPending, isSuccess } = useSendFlirt(draft);
@@ -76,6 +79,8 @@ function DraftSheet({ draft }: { draft: FlirtDraft }): ReactNode {
   );
   return (
     <Sheet {...sheet} title={t('flirts.sheet.title', { name })} footer={footer}>
+      {/* First, so that large text cannot push it out of view while Send stays in it. */}
+      {isPrivate && <Note icon="eye-outline" text={t('flirts.sheet.private', { name })} />}
       <GesturePicker value={kind} onChange={setKind} disabled={isPending} />
       {atLimit ? <QuotaStatus quota={quota} /> : <FlirtTerms member={member} quota={quota} />}
     </Sheet>

@@ -3,10 +3,8 @@ import type { Quota } from '@td/core/rules/flirts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useMe } from '../../hooks/useMe';
 import { t } from '../../i18n';
 import { Text } from '../common/Text';
-import { Note } from './Note';
 import { QuotaMeter } from './QuotaMeter';
 
 function quotaText({ limit, remaining }: Quota): string {
@@ -24,18 +22,14 @@ export function FlirtTerms({
   quota: Quota | undefined;
 }): ReactNode {
   const name = member.displayName;
-  const isPrivate = useMe().profile?.isPrivate;
   return (
-    <>
-      <View style={styles.terms}>
-        {quota && <QuotaMeter quota={quota} />}
-        <Text preset="small" color="textSoft">
-          {quota && <Text preset="label">{quotaText(quota)} </Text>}
-          {t('flirts.sheet.whoSees', { name })}
-        </Text>
-      </View>
-      {isPrivate && <Note icon="eye-outline" text={t('flirts.sheet.private', { name })} />}
-    </>
+    <View style={styles.terms}>
+      {quota && <QuotaMeter quota={quota} />}
+      <Text preset="small" color="textSoft">
+        {quota && <Text preset="label">{quotaText(quota)} </Text>}
+        {t('flirts.sheet.whoSees', { name })}
+      </Text>
+    </View>
   );
 }
 
