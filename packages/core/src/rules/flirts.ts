@@ -46,7 +46,7 @@ export function flirtsCountAfter(now: Date): Date {
 }
 
 /** The limit at this moment or a later one, by which VIP may have ended. */
-export function flirtLimitAt(entitlement: Entitlement, moment: Date): number | null {
+function flirtLimitAt(entitlement: Entitlement, moment: Date): number | null {
   const { vip, plan, currentPeriodEnd } = entitlement;
   const isPaid = vip && plan && currentPeriodEnd && moment < new Date(currentPeriodEnd);
   return FLIRT_LIMITS[isPaid ? plan : 'free'];
