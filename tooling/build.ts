@@ -49,7 +49,7 @@ async function buildServer(): Promise<void> {
   });
 }
 
-await ensureTowns();
+ensureTowns();
 await makeIfStale('dist/cli.js', ['apps/server/src', ...SHARED_INPUTS], buildServer);
 await makeIfStale(
   'dist/web',

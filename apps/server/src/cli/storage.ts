@@ -51,10 +51,10 @@ async function reachPostgres(url: string, log: Logger): Promise<Database> {
   }
 }
 
-/** Opens what the settings name, and closes it once `use` is done. */
+/** Opens what the settings name, and closes it once `run` is done. */
 export async function withStorage(
   settings: Settings,
-  use: (storage: Storage) => Promise<void>,
+  run: (storage: Storage) => Promise<void>,
 ): Promise<void> {
   const { DATA_DIR, DATABASE_URL, SECRET } = settings;
   const log = createLog(settings.LOG_LEVEL);
@@ -76,7 +76,7 @@ export async function withStorage(
     ? await reachPostgres(DATABASE_URL, log)
     : await openEmbedded(folder && join(folder, 'database'));
   try {
-    await use({ db, files, outbox, secret, log });
+    await run({ db, files, outbox, secret, log });
   } finally {
     await db.destroy();
     unlock?.();

@@ -26,7 +26,11 @@ const SCRIPTS = {
 const migrations = Object.fromEntries(
   Object.entries(SCRIPTS).map(([name, script]): [string, Migration] => [
     name,
-    { up: async (db) => void (await sql.raw(script).execute(db)) },
+    {
+      async up(db) {
+        await sql.raw(script).execute(db);
+      },
+    },
   ]),
 );
 

@@ -34,8 +34,12 @@ export function createS3Store({ endpoint, name: bucket, ...credentials }: Bucket
   }
 
   return {
-    write: async (name, bytes) => void (await request('PUT', name, bytes)),
+    async write(name, bytes) {
+      await request('PUT', name, bytes);
+    },
     read: (name) => request('GET', name),
-    remove: async (name) => void (await request('DELETE', name)),
+    async remove(name) {
+      await request('DELETE', name);
+    },
   };
 }

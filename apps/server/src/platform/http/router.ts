@@ -88,7 +88,8 @@ export function createRouter(
         const caller = request.getDecorator<Caller | undefined>('caller');
         // The route's schemas and the hook above have established these types.
         const context = { caller, params, query, body, request, reply } as Context<typeof route>;
-        const answer: unknown = await handler(context);
+        const answering: Promise<unknown> = handler(context);
+        const answer = await answering;
         if (answer === undefined) return reply.code(route.accepted ? 202 : 204).send();
         if (route.produces) reply.type(route.produces);
         return reply.send(answer);
