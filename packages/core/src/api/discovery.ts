@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { flirtRelationShape } from './flirts';
 import { filterAge, filterDistanceKm, identityChoices } from './profiles';
 import { defineRoute } from './route';
-import { card, id, identity, pageOf, pageQuery, photo } from './shapes';
+import { card, id, identity, instant, pageOf, pageQuery, photo } from './shapes';
 
 /** Saved filters fill what is left out. */
 const filterQuery = z.object({
@@ -35,7 +34,9 @@ export type Widening = z.output<typeof widening>;
 const relation = z.object({
   swipe: z.enum(['like', 'pass']).nullable(),
   matched: z.boolean(),
-  ...flirtRelationShape.shape,
+  flirtedMe: z.object({ kind: z.enum(['wink', 'wave', 'rose', 'coffee']), at: instant }).nullable(),
+  /** Null when the viewer may flirt with this member now, quota allowing. */
+  flirtAgainAt: instant.nullable(),
   chat: z.enum(['open', 'vip_required', 'closed']),
   conversationId: id.nullable(),
 });
