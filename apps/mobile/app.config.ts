@@ -4,8 +4,8 @@ const BLACK = '#000000';
 const TEAL = '#04A7C7';
 
 /** Shows in store addresses and in the phone's settings, so it should be as neutral as the name. */
-const APP_ID = process.env.APP_ID ?? 'app.td.mobile';
-const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
+const APP_ID = String(process.env.APP_ID ?? 'app.td.mobile');
+const BUILD_NUMBER = String(process.env.BUILD_NUMBER ?? '1');
 
 // The backend's address is EXPO_PUBLIC_API_URL, which is read in src/services/api/address.ts.
 const config: ExpoConfig = {
@@ -22,8 +22,6 @@ const config: ExpoConfig = {
     buildNumber: BUILD_NUMBER,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    // Members are asked for their approximate position only.
-    infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
     package: APP_ID,
@@ -37,7 +35,6 @@ const config: ExpoConfig = {
     },
     // Libraries and the template ask for these; the app uses none of them.
     blockedPermissions: [
-      'ACCESS_FINE_LOCATION',
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',

@@ -10,6 +10,11 @@ import { setMe, useMe, useOwnProfile } from './useMe';
 
 const mutationKey = ['photos'];
 
+interface Change {
+  save: () => Promise<Me>;
+  before: Me;
+}
+
 interface Album {
   /** In order, without the rejected ones. */
   photos: OwnPhoto[];
@@ -34,7 +39,7 @@ export function usePhotos(): Album {
   const { mutate } = useMutation({
     mutationKey,
     scope: { id: ME_KEY },
-    mutationFn: ({ save }: { save: () => Promise<Me>; before: Me }) => save(),
+    mutationFn: ({ save }: Change) => save(),
     onSuccess(saved) {
       // An answer from before a later change would make the photos jump back.
       if (queryClient.isMutating({ mutationKey }) === 1) setMe(saved);

@@ -7,6 +7,9 @@ export function toUploadFile(uri: string, type: string): Promise<UploadFile> {
 
 /** Deletes a working copy from the app's cache. The member's library is never touched. */
 export function discardFile(uri: string): void {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system has emptied the cache already, or will.
+  }
 }
