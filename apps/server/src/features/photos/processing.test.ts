@@ -122,4 +122,10 @@ describe('an image is refused', () => {
       message: expect.stringContaining('64 megapixels'),
     });
   });
+
+  it('when it is a million pixels wide, however few it has in all', async () => {
+    await expect(processPhoto(await pngClaiming(1_000_000, 60))).rejects.toMatchObject({
+      code: 'too_large',
+    });
+  });
 });

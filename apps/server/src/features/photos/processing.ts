@@ -13,6 +13,9 @@ const oneAtATime = new Mutex();
 /** sharp would also decode SVG, GIF and more, so it never sees a file that starts otherwise. */
 const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')];
 
+/** Longer than any panorama. Memory grows with a row's length, however few rows there are. */
+const MAX_SIDE = 30_000;
+
 const FULL_QUALITY = 84;
 /** The area is that of 432×576: two and a half pixels for each point of a tile. */
 const THUMB = { bytes: 40_000, pixels: 432 * 576, qualities: [76, 62, 48], shrinkBy: 0.85 };
@@ -43,6 +46,9 @@ async function checkHeader(bytes: Buffer): Promise<void> {
       'too_large',
       `A photo may be at most ${PHOTO_LIMITS.pixels / 1e6} megapixels.`,
     );
+  }
+  if (Math.max(width, height) > MAX_SIDE) {
+    throw new Refusal('too_large', `A photo may be at most ${MAX_SIDE} pixels wide or high.`);
   }
 }
 
