@@ -22,6 +22,8 @@ const config: ExpoConfig = {
     buildNumber: BUILD_NUMBER,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
+    // Plain http reaches only a development server on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
