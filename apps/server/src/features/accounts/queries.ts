@@ -54,13 +54,6 @@ export function lockAccount(
     .executeTakeFirst();
 }
 
-export function findAccountsWithEmail(
-  db: Database,
-  email: string,
-): Promise<Pick<User, 'id' | 'authUid'>[]> {
-  return db.selectFrom('users').select(['id', 'authUid']).where('email', '=', email).execute();
-}
-
 /** The account's id, or undefined when the login has none. */
 export async function updatePassword(
   db: Database,

@@ -60,7 +60,7 @@ export function findActiveByEmail(db: Database, email: string): Promise<{ id: st
   return db
     .selectFrom('users')
     .select('id')
-    .where(sql`lower(email)`, '=', email)
+    .where('email', '=', email)
     .where('status', '=', 'active')
     .execute();
 }

@@ -1,3 +1,4 @@
+import { email } from '@td/core/rules/credentials';
 import type { Parts } from '../../platform/platform';
 import { Refusal } from '../../platform/refusal';
 import { findActiveByEmail, insertLogEntry, markModerator } from './account-queries';
@@ -5,9 +6,10 @@ import { findActiveByEmail, insertLogEntry, markModerator } from './account-quer
 /** The operator's way to give the role. No route does, so a stolen sign-in cannot spread it. */
 export async function makeModerator(
   { db, clock }: Parts<'db' | 'clock'>,
-  email: string,
+  typedEmail: string,
 ): Promise<void> {
-  const [account, another] = await findActiveByEmail(db, email.trim().toLowerCase());
+  const address = email.safeParse(typedEmail).data;
+  const [account, another] = address ? await findActiveByEmail(db, address) : [];
   if (!account) {
     throw new Refusal('unavailable', 'No active account has this address. Sign up with it first.');
   }

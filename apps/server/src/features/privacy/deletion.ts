@@ -7,7 +7,7 @@ import { deleteAccountRow, lockAccount } from '../accounts/queries';
 import { deletePhotoFiles } from '../photos/files';
 import { refreshContacts } from '../safety/contacts';
 import { deleteSessionsOf } from '../sessions/queries';
-import { findDeletedBy, findPhotoKeys, markDeleted } from './queries';
+import { findDeletedBy, findPhotos, markDeleted } from './queries';
 
 /** Hides the member and ends their sign-ins. The rest waits for the purge. */
 export async function deleteAccount(
@@ -41,7 +41,8 @@ export async function purgeDeleted({
   const cutoff = new Date(clock.now().getTime() - PURGE_AFTER_DAYS * millisecondsInDay);
   for (const userId of await findDeletedBy(db, cutoff)) {
     try {
-      await deletePhotoFiles(files, await findPhotoKeys(db, userId));
+      const keys = (await findPhotos(db, userId)).map(({ key }) => key);
+      await deletePhotoFiles(files, keys);
       await deleteAccountRow(db, userId);
     } catch (error) {
       log.error({ err: error }, 'an account was left for the next purge');

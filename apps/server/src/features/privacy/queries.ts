@@ -1,4 +1,6 @@
-import type { Database } from '../../platform/database/database';
+import type { Database, Tables } from '../../platform/database/database';
+
+export type HeldPhoto = Pick<Tables['photos'], 'key' | 'status' | 'createdAt'>;
 
 /** Frees the login at once, so that the address can sign up afresh. */
 export async function markDeleted(trx: Database, userId: string, now: Date): Promise<void> {
@@ -18,7 +20,11 @@ export async function findDeletedBy(db: Database, cutoff: Date): Promise<string[
   return users.map(({ id }) => id);
 }
 
-export async function findPhotoKeys(db: Database, userId: string): Promise<string[]> {
-  const photos = await db.selectFrom('photos').select('key').where('userId', '=', userId).execute();
-  return photos.map(({ key }) => key);
+export function findPhotos(db: Database, userId: string): Promise<HeldPhoto[]> {
+  return db
+    .selectFrom('photos')
+    .select(['key', 'status', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('position')
+    .execute();
 }

@@ -1,5 +1,6 @@
 /** Any table's rows as JSON text and back, in a form that every PostgreSQL version reads. */
 import { sql } from 'kysely';
+import { readInChunks } from '../database/cursor';
 import type { Database } from '../database/database';
 
 const ROWS_PER_CHUNK = 1000;
@@ -23,16 +24,11 @@ export async function tablesInOrder(db: Database): Promise<string[]> {
 
 /** Yields JSON arrays of rows. */
 export async function* readTable(trx: Database, table: string): AsyncGenerator<string> {
-  await sql`declare dump cursor for
-    select to_json(source)::text as json from ${sql.table(table)} source`.execute(trx);
-  for (;;) {
-    const { rows } = await sql<{
-      json: string;
-    }>`fetch ${sql.lit(ROWS_PER_CHUNK)} from dump`.execute(trx);
-    if (rows.length === 0) break;
+  const query = sql<{ json: string }>`
+    select to_json(source)::text as json from ${sql.table(table)} source`;
+  for await (const rows of readInChunks(trx, query, ROWS_PER_CHUNK)) {
     yield `[${rows.map(({ json }) => json).join(',')}]`;
   }
-  await sql`close dump`.execute(trx);
 }
 
 export async function insertRows(trx: Database, table: string, json: string): Promise<void> {
