@@ -5,6 +5,8 @@ import { anAccount } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render';
 import { server } from '../../../test/server';
 import { discardFile } from '../../services/photoPicker/files';
+import { photoQuery } from '../../services/photos';
+import { queryClient } from '../../services/queryClient';
 import { OnboardingScreen } from './OnboardingScreen';
 
 const mockResize = jest.fn();
@@ -77,6 +79,7 @@ it('has a HEIC picture converted and shrunk for upload, and leaves no copy behin
     status: 'approved',
   } as const;
   const uploaded = server.on(photosApi.upload, () => photo);
+  queryClient.setQueryData(photoQuery(photo.thumbUrl).queryKey, 'data:image/jpeg;base64,');
   server.on(profilesApi.me, () => anAccount({ onboarded: false }, { photos: [photo] }));
   await renderApp(<OnboardingScreen />, { me: anAccount({ onboarded: false }) });
   await press('Add a photo');
