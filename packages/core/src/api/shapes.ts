@@ -7,7 +7,8 @@ export const PAGE_SIZE = 30;
 
 /** Lower-cased, so that two spellings of one id compare as equal. */
 export const id = z.guid('Not an id.').toLowerCase();
-export const instant = z.iso.datetime();
+/** ISO 8601 has a year 0, but the database does not. */
+export const instant = z.iso.datetime().refine((time) => !time.startsWith('0000'), 'Not a time.');
 export const identity = z.enum(IDENTITIES);
 
 export const pageQuery = z.object({ cursor: z.string().max(1024).optional() });
