@@ -1,7 +1,10 @@
 /** These are HTML, written here and nowhere else: nothing that a member typed reaches them. */
 import type { PageName } from '@td/core/api/pages';
+import { PURGE_AFTER_DAYS } from '@td/core/api/privacy';
 import { EVIDENCE_MESSAGES } from '@td/core/api/safety';
 import { MINIMUM_AGE } from '@td/core/rules/age';
+import { millisecondsInDay } from 'date-fns/constants';
+import { SESSION_IDLE_LIMIT_MS } from '../sessions/sessions';
 
 export interface Section {
   heading: string;
@@ -65,6 +68,7 @@ const privacy: PageText = {
         'Your approximate position or the town that you chose, and when you were last active.',
         'Your likes, passes, matches, flirts, messages, blocks, reports and what you send through Contact Us.',
         'Your membership, your sign-ins, and a notification token if you turn notifications on.',
+        'Keyed hashes of your IP address and login, for an hour or two, to limit sign-ups and password guessing.',
       ],
     },
     {
@@ -89,8 +93,9 @@ const privacy: PageText = {
       heading: 'For how long',
       points: [
         'Your data is kept while you have an account. When you change your name or remove a photo, the old one is gone at once.',
-        'A sign-in ends after 90 days without use.',
-        'A deleted account is hidden at once and erased after 30 days.',
+        'A report keeps its copy of the profile text and messages, without names, until either account is erased.',
+        `A sign-in ends after ${SESSION_IDLE_LIMIT_MS / millisecondsInDay} days without use.`,
+        `A deleted account is hidden at once and erased after ${PURGE_AFTER_DAYS} days.`,
         `If you give an age under ${MINIMUM_AGE}, the account is erased at once. A keyed hash of the login stays for 30 days, to refuse another try.`,
         'You can download all that is held about you in Settings.',
       ],
@@ -121,7 +126,7 @@ const deletion: PageText = {
       points: [
         'At once, you vanish from every list and are signed out everywhere. This cannot be undone.',
         'Your conversations show “Deleted member”, without a photo.',
-        'After 30 days everything is erased: your profile, photos, likes, flirts and conversations, and reports by or about you.',
+        `After ${PURGE_AFTER_DAYS} days everything is erased: your profile, photos, likes, flirts and conversations, and reports by or about you.`,
       ],
     },
     {

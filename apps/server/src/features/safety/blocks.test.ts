@@ -41,6 +41,20 @@ describe('a block', () => {
     expect(await like(ana, bo)).toMatchObject({ matched: false });
   });
 
+  it('leaves no match behind when a like arrives at the same moment', async () => {
+    for (let round = 0; round < 5; round++) {
+      const [ana, bo] = await pair();
+      await like(ana, bo);
+      await Promise.all([block(ana, bo), like(bo, ana).catch(() => 'too late')]);
+    }
+    expect(await storedMatches(server)).not.toContainEqual(
+      expect.objectContaining({ active: true }),
+    );
+    expect(
+      await server.db.selectFrom('swipes').select('id').where('inForce', '=', true).execute(),
+    ).toEqual([]);
+  });
+
   it('can be repeated, and is refused for oneself', async () => {
     const [ana, bo] = await pair();
     await block(ana, bo);
