@@ -5,31 +5,28 @@ import { plainImage } from '../apps/server/test/images';
 import { like } from '../apps/server/test/likes';
 import { PASSWORD } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button, dialog, field, heading, tile } from './support/locators';
 import { pickFiles } from './support/photos';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 async function signUp(page: Page) {
   await page.goto('/');
   await button(page, 'Sign up with email').click();
-  await page.getByRole('textbox', { name: 'Email' }).fill('sam@example.com');
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+  await field(page, 'Email').fill('sam@example.com');
+  await field(page, 'Password').fill(PASSWORD);
   await button(page, 'Create account').click();
 }
 
 async function enterBirthdate(page: Page, birthdate: string) {
   const [year, month, day] = birthdate.split('-');
   for (const [name, digits] of Object.entries({ Day: day, Month: month, Year: year })) {
-    await page.getByRole('textbox', { name }).fill(digits);
+    await field(page, name).fill(digits);
   }
   await button(page, 'Continue').click();
 }
 
 async function introduce(page: Page) {
-  await page.getByRole('textbox', { name: 'Name' }).fill('Sam');
+  await field(page, 'Name').fill('Sam');
   await page.getByRole('radio', { name: 'Non-binary' }).click();
   await page.getByRole('checkbox', { name: 'Everyone' }).click();
   await button(page, 'Continue').click();
@@ -52,7 +49,7 @@ test('check 1: a 17-year-old is refused with an age message, and no profile exis
 
   await enterBirthdate(page, latestBirthdateFor(17, utcDate(server.clock.now())));
   await button(page, 'Yes, I’m 17').click();
-  await expect(page.getByRole('dialog', { name: 'You must be 18 or older' })).toBeVisible();
+  await expect(dialog(page, 'You must be 18 or older')).toBeVisible();
   await expect(page).toHaveURL(/welcome/);
   for (const table of ['users', 'profiles'] as const) {
     expect(await server.db.selectFrom(table).selectAll().execute()).toEqual([]);
@@ -73,7 +70,7 @@ test('a newcomer signs up, sees who is near their town, and matches', async ({ s
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: /Choose a town/ }).click();
-  const town = page.getByRole('textbox', { name: 'Town or city' });
+  const town = field(page, 'Town or city');
   await town.fill('Little Snoring');
   await expect(page.getByText('try a nearby town')).toBeVisible();
   await town.fill('bogota');
@@ -82,7 +79,7 @@ test('a newcomer signs up, sees who is near their town, and matches', async ({ s
   await button(page, /^Bogotá, /).click();
   await button(page, 'See who’s nearby').click();
 
-  await expect(button(page, /^Ada, 30/)).toBeVisible();
+  await expect(tile(page, 'Ada')).toBeVisible();
   await expect(page.getByText('Far away')).toHaveCount(0);
   const sam = await server.db
     .selectFrom('users')
@@ -90,9 +87,9 @@ test('a newcomer signs up, sees who is near their town, and matches', async ({ s
     .where('email', '=', 'sam@example.com')
     .executeTakeFirstOrThrow();
   await like(ada, sam);
-  await button(page, /^Ada, 30/).click();
+  await tile(page, 'Ada').click();
   await button(page, /^Like( Ada)?$/).click();
-  await expect(page.getByRole('dialog', { name: 'It’s a match' })).toContainText('You and Ada');
+  await expect(dialog(page, 'It’s a match')).toContainText('You and Ada');
 });
 
 test('onboarding keeps what was typed, resumes, and sends only a rounded position', async ({
@@ -120,9 +117,7 @@ test('onboarding keeps what was typed, resumes, and sends only a rounded positio
   await expect(button(page, 'Change photo')).toBeVisible();
 
   await page.getByRole('radio', { name: /Use my position/ }).click();
-  await expect(page.getByRole('dialog', { name: 'Choose a town' })).toContainText(
-    'Location is turned off',
-  );
+  await expect(dialog(page, 'Choose a town')).toContainText('Location is turned off');
   await button(page, 'Close').click();
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 48.85661, longitude: 2.35222 });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { photosApi } from '@td/core/api/photos';
 import { profilesApi } from '@td/core/api/profiles';
 import sharp from 'sharp';
@@ -6,10 +5,10 @@ import { reviewPhoto } from '../apps/server/src/features/photos/review';
 import { colourAt, plainImage } from '../apps/server/test/images';
 import type { TestMember } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button, dialog, field, heading } from './support/locators';
 import { pickFiles } from './support/photos';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const profileOf = async (member: TestMember) => (await member.call(profilesApi.me)).profile;
 const keysOf = async (member: TestMember) =>
   (await profileOf(member))?.photos.map(({ key }) => key);
@@ -26,19 +25,19 @@ test('editing a profile raises its completeness, and asks before losing text', a
   await button(page, 'Write about yourself (+20%)').click();
 
   const about = '<b>hi</b> I like night markets, bad puns and long bike rides.';
-  await page.getByRole('textbox', { name: 'About me' }).fill(about);
-  await page.getByRole('textbox', { name: 'Name' }).fill('R');
+  await field(page, 'About me').fill(about);
+  await field(page, 'Name').fill('R');
   await button(page, 'Save').click();
   await expect(page.getByText('Use at least 2 characters.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Robin');
-  await page.getByRole('textbox', { name: 'Pronouns' }).fill('they/them');
+  await field(page, 'Name').fill('Robin');
+  await field(page, 'Pronouns').fill('they/them');
   await page.getByRole('radio', { name: 'Agender' }).click();
   await button(page, 'Save').click();
 
-  await expect(page.getByRole('heading', { name: 'Robin, 30' })).toBeVisible();
+  await expect(heading(page, 'Robin, 30')).toBeVisible();
   await expect(page.getByText('Agender · they/them')).toBeVisible();
   await expect(page.getByText('Your profile is 80% complete')).toBeVisible();
   await expect(page.getByText('Old Name')).toHaveCount(0);
@@ -54,7 +53,7 @@ test('photos are reordered by dragging and by buttons, and removed', async ({
   const [first, second, third] = member.photoKeys;
   await signIn(member, 'edit-profile');
 
-  await button(page, 'Photo 1 of 3').hover();
+  await button(page, 'Photo 1 of 3, Main').hover();
   const target = await button(page, 'Photo 3 of 3').boundingBox();
   await page.mouse.down();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 12 });
@@ -67,12 +66,9 @@ test('photos are reordered by dragging and by buttons, and removed', async ({
   await button(page, 'Move earlier').click();
   await expect.poll(() => keysOf(member)).toEqual([second, first, third]);
 
-  await button(page, 'Photo 1 of 3').click();
+  await button(page, 'Photo 1 of 3, Main').click();
   await button(page, 'Remove photo').click();
-  await page
-    .getByRole('dialog', { name: 'Remove this photo?' })
-    .getByRole('button', { name: 'Remove photo' })
-    .click();
+  await button(dialog(page, 'Remove this photo?'), 'Remove photo').click();
   await expect.poll(() => keysOf(member)).toEqual([first, third]);
 });
 
@@ -122,7 +118,7 @@ test('settings change the distance and the town, and sign out', async ({
   await expectAccessible(page);
 
   await button(page, /^Location/).click();
-  await page.getByRole('textbox', { name: 'Town or city' }).fill('Portland');
+  await field(page, 'Town or city').fill('Portland');
   await expect(button(page, 'Portland, Oregon, United States')).toBeVisible();
   await expectAccessible(page);
   await button(page, /^Portland, Maine, United States/).click();
@@ -130,9 +126,6 @@ test('settings change the distance and the town, and sign out', async ({
   expect((await profileOf(member))?.town?.region).toBe('Maine');
 
   await button(page, /^Sign out/).click();
-  await page
-    .getByRole('dialog', { name: 'Sign out?' })
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await button(dialog(page, 'Sign out?'), 'Sign out').click();
   await expect(page).toHaveURL(/welcome/);
 });
