@@ -5,6 +5,8 @@ export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
 export const MAILED_CODE = { digits: 6, minutes: 15, tries: 5 } as const;
 
 const MAX_EMAIL_LENGTH = 254;
+/** Room for any address with a name beside it. */
+const MAX_TYPED_LENGTH = 1000;
 const WORD = "[\\p{L}\\p{M}\\p{N}!#$%&'*+/=?^_`{|}~-]+";
 const LABEL = '(?!-)[\\p{L}\\p{M}\\p{N}-]+';
 const ADDRESS = new RegExp(`^${WORD}(\\.${WORD})*@(${LABEL}\\.)+${LABEL}$`, 'u');
@@ -12,6 +14,8 @@ const CODE = new RegExp(`^\\d{${MAILED_CODE.digits}}$`);
 
 /** Undoes what keyboards and clipboards add: full-width letters and invisible marks. */
 function plain(text: string): string {
+  // Normalising can take quadratic time, so what is too long to be right counts as nothing.
+  if (text.length > MAX_TYPED_LENGTH) return '';
   return text.normalize('NFKC').replace(/\p{Default_Ignorable_Code_Point}/gu, '');
 }
 

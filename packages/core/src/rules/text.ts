@@ -23,8 +23,13 @@ const UNSTORABLE = /[\p{Cs}\p{Cc}]/u;
 const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const utf8 = new TextEncoder();
 
+/** More accents than any character within the limit can have. */
+const HEAP_OF_ACCENTS = new RegExp(`\\p{M}{${MAX_CHARACTER_BYTES}}`, 'u');
+
 function tidy(text: string): string {
-  return text.replace(/\r\n?/g, '\n').trim().normalize('NFC');
+  const trimmed = text.replace(/\r\n?/g, '\n').trim();
+  // Normalising sorts accents in quadratic time: one request's worth would take seconds.
+  return HEAP_OF_ACCENTS.test(trimmed) ? trimmed : trimmed.normalize('NFC');
 }
 
 /** Counts what a person sees as characters, so a flag emoji is one. */
