@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Clock } from './clock';
+import { latestCredibleEnd, type Clock } from './clock';
 import type { Database } from './database/database';
 
 const CHECK_INTERVAL_MS = 30_000;
@@ -24,7 +24,16 @@ export function createJobs(db: Database, clock: Clock, log: Logger): Jobs {
       .insertInto('jobTurns')
       .values({ name, dueAt })
       .onConflict((conflict) =>
-        conflict.column('name').doUpdateSet({ dueAt }).where('jobTurns.dueAt', '<=', now),
+        conflict
+          .column('name')
+          .doUpdateSet({ dueAt })
+          .where((eb) =>
+            eb('jobTurns.dueAt', '<=', now).or(
+              'jobTurns.dueAt',
+              '>',
+              latestCredibleEnd(now, intervalMs),
+            ),
+          ),
       )
       .returning('name')
       .executeTakeFirst();

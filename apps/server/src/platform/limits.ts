@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Clock } from './clock';
+import { latestCredibleEnd, type Clock } from './clock';
 import type { Database } from './database/database';
 import { Refusal } from './refusal';
 import type { Secrets } from './secrets';
@@ -34,7 +34,8 @@ export function createSharedLimits(db: Database, clock: Clock, secrets: Secrets)
   return {
     async spend(limit, subject) {
       const now = clock.now();
-      const isOver = sql`rate_limits.ends_at <= ${now}`;
+      const isOver = sql`rate_limits.ends_at <= ${now}
+        or rate_limits.ends_at > ${latestCredibleEnd(now, limit.windowMs)}`;
       const { uses, endsAt } = await db
         .insertInto('rateLimits')
         .values({
@@ -69,19 +70,22 @@ export function createSharedLimits(db: Database, clock: Clock, secrets: Secrets)
 
 /** Counted in this process, for limits on hot paths, where a write per use would cost too much. */
 export function createLocalLimit(limit: Limit, clock: Clock): (subject: string) => void {
-  const windows = new Map<string, { uses: number; endsAt: number }>();
+  const windows = new Map<string, { uses: number; endsAt: Date }>();
 
   return (subject) => {
-    const now = clock.now().getTime();
+    const now = clock.now();
+    const latestEnd = latestCredibleEnd(now, limit.windowMs);
+    const isOver = (endsAt: Date): boolean => endsAt <= now || endsAt > latestEnd;
     // A map keeps the order of insertion, so the windows that are over come first.
     for (const [key, { endsAt }] of windows) {
-      if (endsAt > now) break;
+      if (!isOver(endsAt)) break;
       windows.delete(key);
     }
     // Unless the clock was set back, which can leave one behind a window that is not over.
-    if ((windows.get(subject)?.endsAt ?? Infinity) <= now) windows.delete(subject);
-    const window = windows.get(subject) ?? { uses: 0, endsAt: now + limit.windowMs };
+    if (isOver(windows.get(subject)?.endsAt ?? now)) windows.delete(subject);
+    const endsAt = new Date(now.getTime() + limit.windowMs);
+    const window = windows.get(subject) ?? { uses: 0, endsAt };
     windows.set(subject, window);
-    if (++window.uses > limit.max) throw pastLimit(limit, new Date(window.endsAt));
+    if (++window.uses > limit.max) throw pastLimit(limit, window.endsAt);
   };
 }

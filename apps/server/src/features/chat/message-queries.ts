@@ -51,18 +51,19 @@ export async function findLastMessages(
   return rows;
 }
 
-/** When a member sent their `nth` latest message, if that was after `since`. */
+/** When a member sent their `nth` latest message of a period, if they sent that many. */
 export async function findNthSentAt(
   db: Database,
   senderId: string,
   nth: number,
-  since: Date,
+  { since, until }: { since: Date; until: Date },
 ): Promise<Date | undefined> {
   const row = await db
     .selectFrom('messages')
     .select('createdAt')
     .where('senderId', '=', senderId)
     .where('createdAt', '>', since)
+    .where('createdAt', '<=', until)
     .orderBy('createdAt', 'desc')
     .offset(sql.lit(nth - 1))
     .limit(sql.lit(1))

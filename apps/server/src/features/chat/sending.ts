@@ -1,5 +1,6 @@
 import type { Draft } from '@td/core/api/socket';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { latestCredibleEnd } from '../../platform/clock';
 import type { Database } from '../../platform/database/database';
 import { lock, lockPair } from '../../platform/database/locks';
 import type { Member } from '../../platform/http/caller';
@@ -14,7 +15,10 @@ const MESSAGES_A_MINUTE = 60;
 /** Counts stored messages, so that a refusal or a resend costs nothing. */
 async function requireRoom(db: Database, senderId: string, now: Date): Promise<void> {
   const since = new Date(now.getTime() - millisecondsInMinute);
-  const oldest = await findNthSentAt(db, senderId, MESSAGES_A_MINUTE, since);
+  const oldest = await findNthSentAt(db, senderId, MESSAGES_A_MINUTE, {
+    since,
+    until: latestCredibleEnd(now, 0),
+  });
   if (!oldest) return;
   throw new Refusal('rate_limited', `The limit is ${MESSAGES_A_MINUTE} messages a minute.`, {
     retryAt: new Date(oldest.getTime() + millisecondsInMinute),
