@@ -26,6 +26,15 @@ describe('a local server', () => {
   );
 });
 
+test.each(['application/x-www-form-urlencoded', 'text/plain', 'application/json'])(
+  'a request without a body may call itself %s',
+  async (type) => {
+    const member = await server.addMember();
+    const answer = await member.send(profilesApi.heartbeat, { headers: { 'content-type': type } });
+    expect(answer.statusCode).toBe(204);
+  },
+);
+
 test('a member gets 600 requests a minute', async () => {
   const [member, other] = [await server.addMember(), await server.addMember()];
   for (let request = 0; request < 600; request++) await member.call(profilesApi.heartbeat);

@@ -11,8 +11,13 @@ import { certificateFrom, trustedProxies } from './transport';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 
-/** Many clients label every request as JSON, even one that has nothing to say. */
+/** Many clients give every request a type, JSON or a form, even one that has nothing to say. */
 function acceptJsonOnly(server: FastifyInstance): void {
+  server.addHook('onRequest', ({ headers }, _reply, done) => {
+    const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+    if (isEmpty && headers['content-type']) headers['content-type'] = 'application/json';
+    done();
+  });
   const parse = server.getDefaultJsonParser('error', 'error');
   server.removeAllContentTypeParsers();
   server.addContentTypeParser<string>(
