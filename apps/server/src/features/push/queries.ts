@@ -5,19 +5,19 @@ import { lock } from '../../platform/database/locks';
 /** A sign-in has one token, and a token belongs to whoever registered it last. */
 export function saveDevice(db: Database, sessionId: string, device: Device): Promise<void> {
   return db.transaction().execute(async (trx) => {
+    // Held first, as a sign-out holds it first. One at this very moment leaves nothing behind.
+    const session = await trx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .forKeyShare()
+      .executeTakeFirst();
+    if (!session) return;
     await lock(trx, `device:${device.token}`);
     await deleteToken(trx, device.token);
     await trx
       .insertInto('devices')
-      .columns(['sessionId', 'token', 'platform'])
-      // Selected and held, so that a sign-out at this very moment leaves nothing behind.
-      .expression((eb) =>
-        eb
-          .selectFrom('sessions')
-          .select(['id', eb.val(device.token).as('token'), eb.val(device.platform).as('platform')])
-          .where('id', '=', sessionId)
-          .forKeyShare(),
-      )
+      .values({ ...device, sessionId })
       .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(device))
       .execute();
   });

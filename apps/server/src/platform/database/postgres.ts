@@ -4,6 +4,10 @@ import { databaseOver, TYPE_PARSERS, type Database } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
+/** PostgreSQL never notices that a client has given up, and would keep its place in the queue. */
+const LOCK_TIMEOUT_MS = 5000;
+/** Frees the locks of a server that froze, or lost its network, in the middle of a transaction. */
+const ABANDONED_TRANSACTION_MS = 30_000;
 const MAX_PREPARED_STATEMENTS = 1000;
 
 /**
@@ -40,6 +44,8 @@ export function openPostgres(url: string, log: Logger, { patient = false } = {})
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: patient ? undefined : QUERY_TIMEOUT_MS,
+    lock_timeout: patient ? undefined : LOCK_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: patient ? undefined : ABANDONED_TRANSACTION_MS,
     // Idle connections stay, and with them their prepared statements.
     idleTimeoutMillis: 0,
     options: patient ? undefined : REQUEST_PLANNING.map((setting) => `-c ${setting}`).join(' '),
