@@ -20,7 +20,9 @@ export async function insertAccount(
   const inserted = await db
     .insertInto('users')
     .values({ ...account, createdAt: now })
-    .onConflict((conflict) => conflict.column('authUid').doNothing())
+    .onConflict((conflict) =>
+      conflict.column('authUid').where('authUid', 'is not', null).doNothing(),
+    )
     .returning('id')
     .executeTakeFirst();
   return inserted?.id;

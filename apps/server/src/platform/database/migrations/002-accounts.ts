@@ -2,7 +2,7 @@ export const accounts = `
 create table users (
   id uuid primary key default gen_random_uuid(),
   -- "email:<address>" or "<provider>:<subject>". Deletion clears it, which frees the login.
-  auth_uid text unique,
+  auth_uid text,
   email text,
   password_hash text,
   status text not null default 'active' check (status in ('active', 'suspended', 'deleted')),
@@ -11,6 +11,9 @@ create table users (
   created_at timestamptz not null,
   deleted_at timestamptz
 );
+-- Under a full unique index, clearing the login would take the lock that foreign keys wait for,
+-- and a deletion could deadlock with a like or an upload.
+create unique index users_by_login on users (auth_uid) where auth_uid is not null;
 create index users_awaiting_purge on users (deleted_at) where deleted_at is not null;
 
 create table sessions (
