@@ -1,47 +1,40 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
-import { OAuth2Server } from 'oauth2-mock-server';
-import { SMTPServer } from 'smtp-server';
+import type { OAuth2Server } from 'oauth2-mock-server';
 import { PASSWORD } from '../apps/server/test/members';
+import {
+  startMailServer,
+  startProvider,
+  type MailServer,
+} from '../apps/server/test/outside-services';
 import { button, field, heading } from './support/locators';
 import { expect, test as base } from './support/test';
 
 /** A server whose operator has set up a mail server and Google sign-in, both on loopback. */
-const test = base.extend<{ inbox: string[]; provider: OAuth2Server }>({
-  inbox: ({}, provide) => provide([]),
+const test = base.extend<{ mail: MailServer; provider: OAuth2Server }>({
+  async mail({}, provide) {
+    const mail = await startMailServer();
+    await provide(mail);
+    await mail.stop();
+  },
 
   async provider({}, provide) {
-    const provider = new OAuth2Server();
-    await provider.issuer.keys.generate('RS256');
-    await provider.start(0, '127.0.0.1');
-    provider.issuer.url = `http://127.0.0.1:${provider.address().port}`;
+    const provider = await startProvider();
     await provide(provider);
     await provider.stop();
   },
 
-  async env({ inbox, provider }, provide) {
-    const smtp = new SMTPServer({
-      disabledCommands: ['AUTH', 'STARTTLS'],
-      disableReverseLookup: true,
-      onData: (stream, _session, done) =>
-        void text(stream).then((mail) => done(void inbox.push(mail))),
-    });
-    const listener = smtp.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    await provide({
-      SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+  env: ({ mail, provider }, provide) =>
+    provide({
+      SMTP_URL: mail.url,
       GOOGLE_ISSUER: provider.issuer.url ?? '',
       GOOGLE_CLIENT_IDS: 'the-app',
-    });
-    smtp.close();
-  },
+    }),
 });
 
 test('with a mail server, no account exists until the mailed code is entered', async ({
   server,
   page,
-  inbox,
+  mail,
 }) => {
   await page.goto('/app/sign-up');
   await field(page, 'Email').fill('Sam@Example.com ');
@@ -52,7 +45,7 @@ test('with a mail server, no account exists until the mailed code is entered', a
   await expect(page.getByText('A new code is on its way.')).toBeVisible();
   expect(await server.db.selectFrom('users').select('id').execute()).toEqual([]);
 
-  await field(page, 'Code').fill(/code is (\d{6})/.exec(inbox[1])?.[1] ?? '');
+  await field(page, 'Code').fill(mail.lastCode());
   await button(page, 'Confirm').click();
   await expect(heading(page, 'When were you born?')).toBeVisible();
 });

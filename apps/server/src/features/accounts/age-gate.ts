@@ -12,10 +12,10 @@ import { signInAgain } from '../sessions/callers';
 import { barLogin, barRefusal } from './logins';
 import { deleteAccountRow, hasProfile, insertProfile, lockAccount } from './queries';
 
-/** Starts an adult's profile. A minor's account is erased, and has no photos yet to remove. */
+/** Starts an adult's profile. A minor's account is erased, and has no photos or sockets yet. */
 export async function setBirthdate(
   caller: Caller,
-  parts: Parts<'db' | 'clock' | 'secrets' | 'events'>,
+  parts: Parts<'db' | 'clock' | 'secrets'>,
   birthdate: CalendarDate,
 ): Promise<void> {
   const today = utcDate(parts.clock.now());
@@ -33,7 +33,5 @@ export async function setBirthdate(
     await deleteAccountRow(db, caller.id);
   });
 
-  if (isAdult) return;
-  parts.events.publish(caller.id, { type: 'access.changed' });
-  throw barRefusal('under_age');
+  if (!isAdult) throw barRefusal('under_age');
 }

@@ -40,7 +40,11 @@ export function logIn(
   ];
   return inTurn(async () => {
     await spendAll(parts.limits, uses);
-    const session = await sessionFor(parts, credentials);
+    const session = await sessionFor(parts, credentials).catch(async (error: unknown) => {
+      // The server's own fault is no guess, and must not lock anyone out.
+      await refundAll(parts.limits, uses);
+      throw error;
+    });
     if (!session) throw new Refusal('unauthorized', 'That email and password do not match.');
     await refundAll(parts.limits, uses);
     return session;
