@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Decision } from '../rules/likes';
 import { memberText, TEXT_LIMITS } from '../rules/text';
 import type { Message } from './chat';
 import type { ErrorCode } from './errors';
@@ -35,6 +36,9 @@ export type Notice =
   | { type: 'like.new' }
   | { type: 'match.new'; memberId: string }
   | { type: 'flirt.new'; memberId: string }
+  // The member's own doing, perhaps on another device.
+  | { type: 'swipe.made'; memberId: string; decision: Decision }
+  | { type: 'swipe.undone'; memberId: string }
   | { type: 'typing'; conversationId: string }
   | { type: 'read'; conversationId: string; upTo: number }
   // The member has read it themselves, perhaps on another device.

@@ -3,6 +3,7 @@ import { likesApi } from '@td/core/api/likes';
 import { describe, expect, test } from 'vitest';
 import { block, like, pass, storedMatches, undo, unmatch } from '../../../test/likes';
 import { setUpServer } from '../../../test/setup';
+import { connect } from '../../../test/socket';
 import { swipeRelation } from './relation';
 
 const server = setUpServer();
@@ -21,6 +22,18 @@ describe('a swipe', () => {
     expect(await like(ash, bo)).toEqual({ matched: true });
     expect(server.eventsFor(bo.id)).toContainEqual({ type: 'match.new', memberId: ash.id });
     expect(await relation(bo, ash)).toEqual({ swipe: 'like', matched: true });
+  });
+
+  test("and its undo reach the member's own devices, and nobody else", async () => {
+    const [ash, bo] = [await addVip(), await server.addMember()];
+    const phone = await connect(server, ash);
+
+    await pass(ash, bo);
+    await undo(ash);
+
+    expect(await phone.next('swipe.made')).toMatchObject({ memberId: bo.id, decision: 'pass' });
+    expect(await phone.next('swipe.undone')).toMatchObject({ memberId: bo.id });
+    expect(server.eventsFor(bo.id)).toEqual([]);
   });
 
   test('changes nothing when it is repeated', async () => {

@@ -66,10 +66,10 @@ export async function swipe(
 
   if (outcome === 'like') events.publish(toUser, { type: 'like.new' });
   if (outcome === 'match') events.publish(toUser, { type: 'match.new', memberId: caller.id });
-  // A free member's pass changes no list, so their other devices have nothing to reload.
-  const changesLists = decision === 'like' || caller.entitlement.vip;
-  if (changesLists && outcome !== 'unchanged' && outcome !== 'stillMatched') {
-    events.publish(caller.id, STALE);
+  if (outcome !== 'unchanged' && outcome !== 'stillMatched') {
+    events.publish(caller.id, { type: 'swipe.made', memberId: toUser, decision });
+    // A free member's pass changes no list, so their other devices have nothing to reload.
+    if (decision === 'like' || caller.entitlement.vip) events.publish(caller.id, STALE);
   }
   return { matched: outcome === 'match' || outcome === 'stillMatched' };
 }
@@ -108,6 +108,7 @@ export async function undoSwipe(
   });
 
   if (wasHeard) events.publish(toUser, STALE);
+  events.publish(caller.id, { type: 'swipe.undone', memberId: toUser });
   events.publish(caller.id, STALE);
   const member = await findVisibleMember(db, caller, toUser, now);
   return { member: member ? toCard(member, caller, now) : null };
