@@ -5,6 +5,7 @@ import { ToastHost } from '../components/common/ToastHost';
 import { MatchOverlay } from '../components/discovery/MatchOverlay';
 import { FlirtSheet } from '../components/flirts/FlirtSheet';
 import { useChatSync } from '../hooks/useChatSync';
+import { useFinishSignOut } from '../hooks/useFinishSignOut';
 import { useFlirtNotices } from '../hooks/useFlirtNotices';
 import { useHeartbeat } from '../hooks/useHeartbeat';
 import { useLikeNotices } from '../hooks/useLikeNotices';
@@ -12,6 +13,7 @@ import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useLocationRefresh } from '../hooks/useLocationRefresh';
 import { useMembershipEnd } from '../hooks/useMembershipEnd';
 import { usePush } from '../hooks/usePush';
+import { useSwipeSync } from '../hooks/useSwipeSync';
 import { useIsMember } from './stages';
 
 /** What runs, and what can open, on any screen of an onboarded member. */
@@ -20,6 +22,7 @@ function MemberServices(): ReactNode {
   useLocationRefresh();
   useLiveUpdates();
   useChatSync();
+  useSwipeSync();
   usePush();
   useLikeNotices();
   useFlirtNotices();
@@ -37,6 +40,7 @@ function MemberServices(): ReactNode {
 /** Wraps the screens with everything that is mounted once. */
 export function Shell({ children }: { children: ReactNode }): ReactNode {
   const isMember = useIsMember();
+  useFinishSignOut();
   return (
     <>
       {children}

@@ -3,7 +3,7 @@ import type { Session } from '@td/core/api/sessions';
 import { id } from '@td/core/api/shapes';
 import { create, type StoreApi } from 'zustand';
 import { dropCredentials, holdCredentials } from '../services/api/credentials';
-import { keepRefreshToken } from '../services/api/refreshToken';
+import { keepRefreshToken, readRefreshToken } from '../services/api/refreshToken';
 import { queryClient } from '../services/queryClient';
 import { clearStored, readStored, writeStored } from '../services/storage';
 
@@ -57,7 +57,7 @@ export async function restoreSession(): Promise<void> {
   if (!userId) {
     useSession.setState({ status: 'signedOut' });
     // The iOS keychain outlives an uninstall and the app's storage does not.
-    await keepRefreshToken(undefined);
+    if (await readRefreshToken()) await dropCredentials();
     return;
   }
   if (account?.id === userId) queryClient.setQueryData([ME_KEY], account, { updatedAt: 0 });

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { t } from '../i18n';
 import { call, upload } from '../services/api/client';
 import { failureText } from '../services/api/failure';
-import { discardFile, toUploadFile } from '../services/photoPicker/files';
+import { discardFile, discardLeftovers, toUploadFile } from '../services/photoPicker/files';
 import { pickPhotos, preparePhoto, type PreparedPhoto } from '../services/photoPicker/pick';
 import { invalidate, queryClient } from '../services/queryClient';
 import { ME_KEY, onSignOut } from './session';
@@ -40,6 +40,7 @@ export function discardUpload(id: string): void {
   if (uri) discardFile(uri);
 }
 onSignOut(() => useUploads.getState().forEach(({ id }) => discardUpload(id)));
+onSignOut(discardLeftovers);
 
 async function send(id: string): Promise<void> {
   const { photo, replaces } = find(id) ?? {};

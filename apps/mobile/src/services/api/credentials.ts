@@ -22,13 +22,25 @@ export function holdCredentials(signIn: Omit<SignIn, 'refreshing'>): void {
   current = signIn;
 }
 
-/** Forgets both tokens, and tells the server to end their sign-in if it can be reached. */
+async function logOut(refreshToken: string | undefined): Promise<void> {
+  const { method, path } = sessionsApi.logout;
+  await send({ method, url: path, data: { refreshToken } });
+  await keepRefreshToken(undefined, 'signedOutToken');
+}
+
+/** Gives up both tokens at once, without waiting for the server to end their sign-in. */
 export async function dropCredentials(): Promise<void> {
   current = undefined;
   const refreshToken = await readRefreshToken();
   await keepRefreshToken(undefined);
-  const { method, path } = sessionsApi.logout;
-  send({ method, url: path, data: { refreshToken } }).catch(() => undefined);
+  if (refreshToken) await keepRefreshToken(refreshToken, 'signedOutToken');
+  logOut(refreshToken).catch(() => undefined);
+}
+
+/** Tells the server of a sign-out that did not reach it. */
+export async function finishSignOut(): Promise<void> {
+  const refreshToken = await readRefreshToken('signedOutToken');
+  if (refreshToken) await logOut(refreshToken);
 }
 
 async function refresh(signIn: SignIn): Promise<string> {

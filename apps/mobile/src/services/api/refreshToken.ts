@@ -1,18 +1,22 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'refreshToken';
+/** The token in use, or that of a sign-out which the server has yet to hear of. */
+type Slot = 'refreshToken' | 'signedOutToken';
 
 // Not copied into backups, so a restored or second phone starts signed out.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStoreHeaders: Record<string, string> = {};
 
-export async function readRefreshToken(): Promise<string | undefined> {
-  return (await SecureStore.getItemAsync(KEY, OPTIONS)) ?? undefined;
+export async function readRefreshToken(slot: Slot = 'refreshToken'): Promise<string | undefined> {
+  return (await SecureStore.getItemAsync(slot, OPTIONS)) ?? undefined;
 }
 
-export function keepRefreshToken(token: string | undefined): Promise<void> {
+export function keepRefreshToken(
+  token: string | undefined,
+  slot: Slot = 'refreshToken',
+): Promise<void> {
   return token
-    ? SecureStore.setItemAsync(KEY, token, OPTIONS)
-    : SecureStore.deleteItemAsync(KEY, OPTIONS);
+    ? SecureStore.setItemAsync(slot, token, OPTIONS)
+    : SecureStore.deleteItemAsync(slot, OPTIONS);
 }

@@ -7,3 +7,6 @@ export async function toUploadFile(uri: string, type: string): Promise<UploadFil
 export function discardFile(uri: string): void {
   URL.revokeObjectURL(uri);
 }
+
+/** A browser's copies end with its tab. */
+export const discardLeftovers = (): void => undefined;
