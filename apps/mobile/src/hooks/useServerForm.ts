@@ -7,6 +7,7 @@ export interface ServerForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   submit: () => void;
   busy: boolean;
+  sent: boolean;
   /** A failure that belongs to no one field. */
   error: string | undefined;
 }
@@ -18,9 +19,9 @@ export function useServerForm<Values extends FieldValues>(
   send: (values: Values) => Promise<unknown>,
 ): ServerForm<Values> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting: busy, errors } = form.formState;
+  const { isSubmitting: busy, isSubmitSuccessful: sent, errors } = form.formState;
   const submit = form.handleSubmit((values) =>
     send(values).catch((error: unknown) => showFormFailure(form, error)),
   );
-  return { form, busy, error: errors.root?.message, submit: () => void (busy || submit()) };
+  return { form, busy, sent, error: errors.root?.message, submit: () => void (busy || submit()) };
 }

@@ -24,7 +24,7 @@ export function ContactUsScreen({
   route,
 }: StaticScreenProps<{ topic?: ContactTopic } | undefined>): ReactNode {
   const navigation = useNavigation();
-  const { form, send, sending, sent } = useContactForm(route.params?.topic);
+  const { form, submit, busy, sent } = useContactForm(route.params?.topic);
   const { control, formState } = form;
   useLeaveGuard(Boolean(useWatch({ control, name: 'body' })) && !sent);
 
@@ -44,7 +44,7 @@ export function ContactUsScreen({
       footer={
         <>
           <InlineError message={(formState.errors.root ?? formState.errors.topic)?.message} />
-          <Button icon="send" label={t('safety.contact.send')} busy={sending} onPress={send} />
+          <Button icon="send" label={t('safety.contact.send')} busy={busy} onPress={submit} />
         </>
       }
     >

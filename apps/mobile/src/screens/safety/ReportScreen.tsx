@@ -26,7 +26,7 @@ const REASONS = REPORT_REASONS.map((value) => ({
 export function ReportScreen({ route }: StaticScreenProps<{ memberId: string }>): ReactNode {
   // A member who has become unavailable can still be reported, only without their name.
   const name = useMember(route.params.memberId).data?.displayName;
-  const { form, send, sending, sent } = useReportForm(route.params.memberId);
+  const { form, submit, busy, sent } = useReportForm(route.params.memberId);
   const { control, formState } = form;
   const { note, alsoBlock = false } = useWatch({ control });
   useLeaveGuard(Boolean(note) && !sent);
@@ -41,7 +41,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ memberId: string }>)
       footer={
         <>
           <InlineError message={(formState.errors.root ?? formState.errors.reason)?.message} />
-          <Button icon="flag" label={t('safety.report.send')} busy={sending} onPress={send} />
+          <Button icon="flag" label={t('safety.report.send')} busy={busy} onPress={submit} />
         </>
       }
     >
