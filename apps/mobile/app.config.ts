@@ -65,6 +65,8 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: TEAL }],
     ['expo-secure-store', { faceIDPermission: false }],
+    // The app is in English, so a phone set to Arabic or Hebrew must not mirror its sliders and cards.
+    ['expo-localization', { supportsRTL: false }],
     'expo-apple-authentication',
   ],
   experiments: { baseUrl: '/app' },

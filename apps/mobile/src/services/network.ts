@@ -22,6 +22,8 @@ export function watchConnectionAndFocus(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
       setFocused(state !== 'background');
+      // Netinfo misses a change of network that happens in the background.
+      if (state === 'active') checkConnection();
     });
     return () => subscription.remove();
   });

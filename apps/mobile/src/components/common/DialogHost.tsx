@@ -22,7 +22,7 @@ export function DialogHost(): ReactNode {
     <Overlay visible={Boolean(resolve)} onClose={cancel} label={title} placement="centre">
       <View style={styles.dialog}>
         <View style={[styles.edge, { backgroundColor: colors[accent] }]} />
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <View style={styles.words}>
             <IconDisc name={icon} size="md" color={accent} />
             <Text role="heading" preset="heading" centered>

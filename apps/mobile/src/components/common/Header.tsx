@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../constants/theme';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export interface HeaderProps {
 
 export function Header({ title, subtitle, back, action }: HeaderProps): ReactNode {
   const navigation = useNavigation();
+  useSystemBack(typeof back === 'function' ? back : undefined);
   return (
     <View style={styles.header}>
       {back && (

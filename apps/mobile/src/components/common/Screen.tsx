@@ -1,9 +1,10 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../../constants/theme';
 import { Backdrop } from './Backdrop';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
 
@@ -45,9 +46,7 @@ export function Screen({ layout = 'scroll', footer, wide, children, ...header }:
         </View>
         {Boolean(header.title ?? header.back) && <Header {...header} />}
         {layout === 'scroll' ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '../../constants/theme';
 import { t } from '../../i18n';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -21,6 +23,13 @@ interface Props {
 
 export function Sheet({ visible, onClose, title, action, footer, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  // A notification or a toast can open another screen, which the sheet would go on covering.
+  useEffect(
+    () => (visible ? navigation.addListener('blur', onClose) : undefined),
+    [navigation, visible, onClose],
+  );
+
   return (
     <Overlay visible={visible} onClose={onClose} label={title} placement="bottom">
       <View style={[styles.sheet, { paddingBottom: Math.max(bottom, space.lg) }]}>
@@ -31,9 +40,7 @@ export function Sheet({ visible, onClose, title, action, footer, children }: Pro
           {action}
           <IconButton look="plain" icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
