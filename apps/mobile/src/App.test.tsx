@@ -1,15 +1,31 @@
+import { onlineManager } from '@tanstack/react-query';
+import { chatApi } from '@td/core/api/chat';
 import { discoveryApi } from '@td/core/api/discovery';
+import { likesApi } from '@td/core/api/likes';
 import { profilesApi } from '@td/core/api/profiles';
 import { sessionsApi } from '@td/core/api/sessions';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { aCard, anAccount } from '../test/fixtures';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { aConversation } from '../test/chat';
+import { notifications } from '../test/notifications';
+import { aCard, anAccount, VIP } from '../test/fixtures';
 import { later, refusal, server } from '../test/server';
 import { App } from './App';
 import { SuspendedScreen } from './screens/account/SuspendedScreen';
 import { WelcomeScreen } from './screens/account/WelcomeScreen';
+import { keepRefreshToken, readRefreshToken } from './services/api/refreshToken';
 import { writeStored } from './services/storage';
+import { signOut } from './store/session';
+
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 52.52, longitude: 13.4 } }),
+  Accuracy: {},
+}));
 
 const tabBar = () => screen.queryByRole('tab', { name: 'Matches' });
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const pageOf = (...items) => ({ items, nextCursor: null });
 
 /** Starts the app on a phone where this account was last signed in. */
 async function startAs(me, refreshed: unknown = { userId: me.id, accessToken: 'access' }) {
@@ -46,4 +62,76 @@ test('a suspended member gets the Suspended screen and no tabs', async () => {
 
   await waitFor(() => screen.UNSAFE_getByType(SuspendedScreen));
   expect(tabBar()).toBeNull();
+});
+
+test('each of the five tabs shows what belongs to it', async () => {
+  const like = { at: '2027-01-01T00:00:00.000Z', mutual: false, passed: false };
+  server.on(discoveryApi.members, () => pageOf(aCard({ displayName: 'Ada' })));
+  server.on(likesApi.list, () => ({
+    ...pageOf({ ...like, member: aCard({ displayName: 'Bo' }) }),
+    count: 1,
+    locked: false,
+  }));
+  server.on(discoveryApi.online, () => pageOf(aCard({ displayName: 'Cy' })));
+  server.on(chatApi.list, () => pageOf(aConversation()));
+  await startAs(anAccount({ entitlement: VIP }));
+
+  for (const [tab, content] of [
+    ['Matches', 'Ada, 26'],
+    ['Likes', 'Bo, 26'],
+    ['Who’s Online', 'Cy, 26'],
+    ['Chats', 'Wren'],
+    ['Me', 'Edit profile'],
+  ]) {
+    await press('tab', tab);
+    expect(await screen.findByText(content)).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: tab })).toBeSelected();
+  }
+});
+
+test('a sheet does not stay over the screen that a notification opens', async () => {
+  await startAs(anAccount());
+  await press('button', 'Filters');
+  await screen.findByText('Reset');
+
+  const [onTap] = notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  act(() => onTap({ notification: { request: { content: { data: { screen: 'flirts' } } } } }));
+
+  await screen.findByRole('heading', { name: 'Flirts' });
+  await waitFor(() =>
+    expect(screen.queryByText('Reset', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
+test('a sign-out made offline reaches the server when the network is back', async () => {
+  const me = anAccount();
+  await keepRefreshToken('refresh');
+  await startAs(me, { userId: me.id, accessToken: 'access', refreshToken: 'refresh' });
+  await screen.findByRole('tab', { name: 'Matches' });
+  act(() => onlineManager.setOnline(false));
+  await act(signOut);
+  expect(await readRefreshToken()).toBeUndefined();
+
+  const logouts = server.on(sessionsApi.logout, () => undefined);
+  act(() => onlineManager.setOnline(true));
+
+  await waitFor(() => expect(logouts).toHaveBeenCalledTimes(1));
+  expect(logouts.mock.calls[0][0].body).toEqual({ refreshToken: 'refresh' });
+  await waitFor(async () => expect(await readRefreshToken('signedOutToken')).toBeUndefined());
+});
+
+test('going back from a step of signing in keeps what was typed', async () => {
+  const listeners = jest.spyOn(BackHandler, 'addEventListener');
+  render(<App />);
+  await press('button', 'I have an account');
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'sam@example.com');
+  await press('button', 'Forgot your password?');
+  await screen.findByText('Reset your password');
+
+  // Android offers its back button to the newest listener first.
+  if (Platform.OS === 'android') act(() => void listeners.mock.lastCall[1]());
+  else await press('button', 'Back');
+
+  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
 });

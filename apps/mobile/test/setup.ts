@@ -1,5 +1,5 @@
-import { onlineManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '../src/services/queryClient';
 import { signOut } from '../src/store/session';
 import { server } from './server';
@@ -45,6 +45,20 @@ queryClient.setDefaultOptions({
   queries: { ...defaults.queries, retry: false, gcTime: Infinity },
   mutations: { ...defaults.mutations, gcTime: Infinity },
 });
+
+// Answers reach the screens on a timer, which may fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// Node has these and Hermes does not.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  delete Intl[name];
+}
 
 Object.assign(globalThis, { WebSocket: FakeSocket });
 

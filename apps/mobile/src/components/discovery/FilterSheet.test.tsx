@@ -26,6 +26,8 @@ async function openSheet(profile = {}) {
   return async () => {
     fireEvent.press(await screen.findByText(/^Show \d+/));
     await waitFor(() => expect(saves).toHaveBeenCalled());
+    // Closed, as saving closes it, so that its delayed count does not outlive the test.
+    screen.unmount();
     return saves.mock.calls[0][0].body;
   };
 }
