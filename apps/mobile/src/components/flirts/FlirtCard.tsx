@@ -14,6 +14,7 @@ import { ChatButton } from '../chat/ChatButton';
 import { IconButton } from '../common/IconButton';
 import { Tag } from '../common/Tag';
 import { MemberRow } from '../members/MemberRow';
+import { MemberMenu } from '../safety/MemberMenu';
 import { FlirtButton } from './FlirtButton';
 import { GESTURE_ICONS } from './gestures';
 
@@ -63,7 +64,7 @@ function Like({ entry: { member, liked, matched } }: Pick<Props, 'entry'>): Reac
   );
 }
 
-function Replies({ entry: { member } }: Pick<Props, 'entry'>): ReactNode {
+function Replies({ entry: { member, matched } }: Pick<Props, 'entry'>): ReactNode {
   const { vip } = useEntitlement();
   const online = useIsOnline();
   return (
@@ -71,19 +72,30 @@ function Replies({ entry: { member } }: Pick<Props, 'entry'>): ReactNode {
       <View style={styles.grow}>
         <FlirtButton member={member} look="reply" />
       </View>
-      {vip && <ChatButton member={member} look="icon" />}
-      <IconButton
-        look="neutral"
-        icon="close"
-        label={t('flirts.entry.dismiss', { name: member.displayName })}
-        disabled={!online}
-        onPress={() => void dismissFlirt(member)}
-      />
+      <View style={styles.icons}>
+        {vip && <ChatButton member={member} look="icon" />}
+        <IconButton
+          look="neutral"
+          icon="close"
+          label={t('flirts.entry.dismiss', { name: member.displayName })}
+          disabled={!online}
+          onPress={() => void dismissFlirt(member)}
+        />
+        <MemberMenu member={member} matched={matched} look="neutral" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  replies: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  grow: { flex: 1 },
+  replies: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+  // On a small phone the round buttons drop to a line of their own.
+  grow: { flexGrow: 1, flexBasis: '50%' },
+  icons: { flexDirection: 'row', gap: space.sm },
 });
