@@ -4,7 +4,7 @@ import { flirtsApi } from '@td/core/api/flirts';
 import { expect, test } from 'vitest';
 import { newDeployment, scratchFolder, startServer } from '../../test/deployment';
 import { runCommand, type Environment } from '../../test/process';
-import { joinAsCouple } from '../../test/remote';
+import { joinAs, joinAsCouple } from '../../test/remote';
 import { connect } from '../../test/socket';
 import { readArchive } from '../platform/backup/archive';
 
@@ -47,6 +47,17 @@ test('a backup carries everything from the embedded database to PostgreSQL and b
 
   const again = await runCommand(['restore', original], postgres);
   expect(again).toEqual({ status: 1, output: expect.stringContaining('has accounts already') });
+});
+
+test('a backup says when it cannot find the photos', async () => {
+  const env = await newDeployment('PostgreSQL');
+  await joinAs(await startServer(env), 'Ada');
+  const elsewhere = await scratchFolder();
+  const args = ['backup', join(elsewhere, 'backup.tar.gz')];
+
+  expect((await runCommand(args, env)).output).not.toContain('not found');
+  const { output } = await runCommand(args, { ...env, DATA_DIR: elsewhere });
+  expect(output).toContain('not found, and not in this backup: 2');
 });
 
 test('a backup that is cut short is refused before anything is written', async () => {

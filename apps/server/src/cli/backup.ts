@@ -1,4 +1,5 @@
 /** A backup is a .tar.gz of `manifest.json`, `tables/<table>/<n>.json` and `photos/<file>`. */
+import type { PhotoStatus } from '@td/core/rules/photos';
 import { z } from 'zod';
 import { photoFileNames } from '../features/photos/files';
 import { readArchive, writeArchive, type Entry } from '../platform/backup/archive';
@@ -26,6 +27,7 @@ async function* entriesOf(
   trx: Database,
   { files }: Storage,
   about: Manifest,
+  onMissingFile: () => void,
 ): AsyncGenerator<Entry> {
   yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(about)) };
   for (const table of await tablesInOrder(trx)) {
@@ -35,11 +37,12 @@ async function* entriesOf(
     }
   }
   for await (const json of readTable(trx, 'photos')) {
-    const photos = JSON.parse(json) as { key: string }[];
-    for (const name of photos.flatMap(({ key }) => photoFileNames(key))) {
-      // A rejected photo has a row and no files.
+    const photos = JSON.parse(json) as { key: string; status: PhotoStatus }[];
+    const kept = photos.filter(({ status }) => status !== 'rejected');
+    for (const name of kept.flatMap(({ key }) => photoFileNames(key))) {
       const bytes = await files.read(name);
       if (bytes) yield { name: `photos/${name}`, bytes };
+      else onMissingFile();
     }
   }
 }
@@ -48,13 +51,24 @@ export function backUp(settings: Settings, path: string): Promise<void> {
   return withStorage(settings, async (storage) => {
     const migration = await migrate(storage.db);
     const secret = settings.SECRET ? undefined : storage.secret;
+    const about: Manifest = { format: 1, migration, secret };
+    let missingFiles = 0;
     await storage.db
       .transaction()
       .setIsolationLevel('repeatable read')
       .execute((trx) =>
-        writeArchive(path, entriesOf(trx, storage, { format: 1, migration, secret })),
+        writeArchive(
+          path,
+          entriesOf(trx, storage, about, () => missingFiles++),
+        ),
       );
     console.log(`Saved ${path}. It holds members' private data and is not encrypted.`);
+    // Not a failure, since a member may remove a photo while a running server is backed up.
+    if (missingFiles > 0) {
+      console.warn(
+        `Photo files not found, and not in this backup: ${missingFiles}. Check that DATA_DIR and S3_* are the server's.`,
+      );
+    }
   });
 }
 
