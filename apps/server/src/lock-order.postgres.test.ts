@@ -1,9 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
+import { privacyApi } from '@td/core/api/privacy';
 import { profilesApi } from '@td/core/api/profiles';
 import { pushApi } from '@td/core/api/push';
 import { sessionsApi } from '@td/core/api/sessions';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { everyoneIn, like } from '../test/likes';
 import { setUpServer } from '../test/setup';
 import type { Tables } from './platform/database/database';
 
@@ -29,6 +31,29 @@ async function queueBehind(table: keyof Tables, ...actions: (() => Promise<unkno
   const outcomes = await Promise.allSettled(started);
   return outcomes.filter(({ status }) => status === 'rejected');
 }
+
+test('an edit and a deletion of one account both go through', async () => {
+  const ash = await server.addMember();
+  const failures = await queueBehind(
+    'profiles',
+    () => ash.call(profilesApi.update, { body: { about: 'Goodbye' } }),
+    () => ash.call(privacyApi.deleteAccount),
+  );
+  expect(failures).toEqual([]);
+});
+
+test('a like and the deletion of its recipient both go through', async () => {
+  // The liker's rows are locked first, so the like stops half-way through its locks.
+  const ash = await server.addMember({ userId: '00000000-0000-4000-8000-000000000001' });
+  const bo = await server.addMember();
+  const failures = await queueBehind(
+    'profiles',
+    () => like(ash, bo),
+    () => bo.call(privacyApi.deleteAccount),
+  );
+  expect(failures).toEqual([]);
+  expect(await everyoneIn(ash, 'i_liked')).toEqual([]);
+});
 
 test('a sign-out goes through while its device registers again', async () => {
   const ash = await server.addMember();
