@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { CHAT_RIGHTS } from '../rules/chat';
+import { FLIRT_KINDS } from '../rules/flirts';
+import { DECISIONS } from '../rules/likes';
 import { filterAge, filterDistanceKm, identityChoices } from './profiles';
 import { defineRoute } from './route';
 import { card, id, identity, instant, pageOf, pageQuery, photo } from './shapes';
@@ -32,12 +35,12 @@ export type Widening = z.output<typeof widening>;
 
 /** What the viewer has to do with a member. It never tells of a like that is not returned. */
 const relation = z.object({
-  swipe: z.enum(['like', 'pass']).nullable(),
+  swipe: z.enum(DECISIONS).nullable(),
   matched: z.boolean(),
-  flirtedMe: z.object({ kind: z.enum(['wink', 'wave', 'rose', 'coffee']), at: instant }).nullable(),
+  flirtedMe: z.object({ kind: z.enum(FLIRT_KINDS), at: instant }).nullable(),
   /** Null when the viewer may flirt with this member now, quota allowing. */
   flirtAgainAt: instant.nullable(),
-  chat: z.enum(['open', 'vip_required', 'closed']),
+  chat: z.enum(CHAT_RIGHTS),
   conversationId: id.nullable(),
 });
 export type Relation = z.output<typeof relation>;

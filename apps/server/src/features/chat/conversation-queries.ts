@@ -3,14 +3,13 @@ import { sql, type SelectQueryBuilder, type Selectable, type SqlBool } from 'kys
 import type { Database, Tables } from '../../platform/database/database';
 import { orderedPair } from '../../platform/database/locks';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import { isEstranged } from '../members/visibility';
 
 const MAX_UNREAD_COUNT = 100;
 
 /** One member's view of a conversation. */
 export type Side = Selectable<Tables['conversationSides']>;
-
-export type ListPosition = [activeAt: string, conversationId: string];
 
 /** The sides that a member may read: their own, but for those that a block or an unmatch hides. */
 function readableSides(
@@ -50,14 +49,12 @@ export function findSideTowards(
 export function listSides(
   db: Database,
   userId: string,
-  { unreadOnly, after }: { unreadOnly: boolean; after: ListPosition | undefined },
+  { unreadOnly, after }: { unreadOnly: boolean; after: TimePosition | undefined },
 ): Promise<(Side & { activeAt: Date })[]> {
   let query = readableSides(db, userId).where('activeAt', 'is not', null);
   if (unreadOnly) query = query.where(HAS_UNREAD);
-  if (after) {
-    query = query.where(sql<SqlBool>`(active_at, conversation_id) < (${after[0]}, ${after[1]})`);
-  }
   return query
+    .where(isPast([sql`active_at`, sql`conversation_id`], '<', after))
     .orderBy('activeAt', 'desc')
     .orderBy('conversationId', 'desc')
     .limit(sql.lit(PAGE_FETCH_SIZE))

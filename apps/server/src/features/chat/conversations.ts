@@ -1,12 +1,12 @@
 import type { Conversation, ConversationDetail, Partner } from '@td/core/api/chat';
-import { id, instant, PAGE_SIZE, type Page } from '@td/core/api/shapes';
+import { PAGE_SIZE, type Page } from '@td/core/api/shapes';
 import { chatRight } from '@td/core/rules/chat';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import { lockPair } from '../../platform/database/locks';
 import type { Member } from '../../platform/http/caller';
 import { openPager } from '../../platform/paging';
 import type { Parts } from '../../platform/platform';
+import { positionOf, timePosition } from '../../platform/time-position';
 import { toCard } from '../members/cards';
 import { visibleMembers } from '../members/queries';
 import {
@@ -16,13 +16,11 @@ import {
   insertConversation,
   listSide,
   listSides,
-  type ListPosition,
   type Side,
 } from './conversation-queries';
 import { findLastMessages, toMessage } from './message-queries';
 import { requireRightToWrite, requireSide } from './permission';
 
-const listPosition = z.tuple([instant, id]);
 const STAND_IN_NAMES = { deleted: 'Deleted member', unavailable: 'Unavailable member' };
 
 export async function openConversation(
@@ -93,13 +91,13 @@ export async function listConversations(
   { show, cursor }: { show: 'all' | 'unread'; cursor?: string },
 ): Promise<Page<Conversation>> {
   const list = `conversations:${show}`;
-  const pager = openPager(parts.secrets, listPosition, { viewerId: caller.id, list, cursor });
+  const pager = openPager(parts.secrets, timePosition, { viewerId: caller.id, list, cursor });
   const unreadOnly = show === 'unread';
   const sides = await listSides(parts.db, caller.id, { unreadOnly, after: pager.after });
   return pager.page(
     sides,
     await loadDescriber(parts, caller, sides.slice(0, PAGE_SIZE)),
-    ({ activeAt, conversationId }): ListPosition => [activeAt.toISOString(), conversationId],
+    ({ activeAt, conversationId }) => positionOf({ createdAt: activeAt, id: conversationId }),
   );
 }
 

@@ -2,6 +2,7 @@ import { MAX_FLIRTS_COUNTED, type FlirtBox, type SeenFlirts } from '@td/core/api
 import type { FlirtKind } from '@td/core/rules/flirts';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import type { CardRow } from '../members/cards';
 import { visibleMembers } from '../members/queries';
 import type { Viewer } from '../members/visibility';
@@ -22,10 +23,6 @@ export interface BoxView {
   now: Date;
 }
 
-export type BoxPosition = [createdAt: string, id: number];
-
-const TOP: BoxPosition = ['infinity', 0];
-
 const BOXES = {
   received: { mine: sql`flirts.to_user`, theirs: sql`flirts.from_user`, shown: sql`not dismissed` },
   sent: { mine: sql`flirts.from_user`, theirs: sql`flirts.to_user`, shown: sql`true` },
@@ -39,7 +36,7 @@ function walk(
   db: Database,
   { viewer, box, now }: BoxView,
   limit: number,
-  [createdAt, id] = TOP,
+  after?: TimePosition,
 ): RawBuilder<unknown> {
   const { mine, theirs, shown } = BOXES[box];
   const member = visibleMembers(db, viewer, now)
@@ -48,7 +45,7 @@ function walk(
   return sql`
     from flirts, lateral ${member} member
     where ${mine} = ${viewer.id} and newest and ${shown}
-      and (flirts.created_at, flirts.id) < (${createdAt}::text::timestamptz, ${id}::bigint)
+      and ${isPast([sql`flirts.created_at`, sql`flirts.id`], '<', after)}
     order by flirts.created_at desc, flirts.id desc
     limit ${sql.lit(limit)}`;
 }
@@ -57,7 +54,7 @@ export async function findBoxRows(
   db: Database,
   view: BoxView,
   limit: number,
-  after?: BoxPosition,
+  after?: TimePosition,
 ): Promise<BoxRow[]> {
   const { rows } = await sql<BoxRow>`
     select member.*, flirts.id, kind, flirts.created_at, tally, seen, (

@@ -1,24 +1,16 @@
 import type { FlirtBox, FlirtEntry, FlirtSummary, SeenFlirts } from '@td/core/api/flirts';
-import { instant, type Page } from '@td/core/api/shapes';
-import { z } from 'zod';
+import type { Page } from '@td/core/api/shapes';
 import type { Member } from '../../platform/http/caller';
 import { openPager, PAGE_FETCH_SIZE } from '../../platform/paging';
 import type { Parts } from '../../platform/platform';
 import { unavailable } from '../../platform/refusal';
+import { positionOf, timePosition } from '../../platform/time-position';
 import { toCard } from '../members/cards';
 import { requireVisibleMember } from '../members/queries';
-import {
-  countBox,
-  findBoxRows,
-  updateDismissed,
-  updateSeen,
-  type BoxPosition,
-} from './inbox-queries';
+import { countBox, findBoxRows, updateDismissed, updateSeen } from './inbox-queries';
 import { findLastFlirt } from './queries';
 
 const SENDERS_SHOWN = 3;
-
-const position: z.ZodType<BoxPosition> = z.tuple([instant, z.int()]);
 
 export async function listFlirts(
   caller: Member,
@@ -26,7 +18,7 @@ export async function listFlirts(
   { box, cursor }: { box: FlirtBox; cursor?: string },
 ): Promise<Page<FlirtEntry>> {
   const now = clock.now();
-  const pager = openPager(secrets, position, {
+  const pager = openPager(secrets, timePosition, {
     viewerId: caller.id,
     list: `flirts:${box}`,
     cursor,
@@ -42,7 +34,7 @@ export async function listFlirts(
       liked: row.matched !== null,
       matched: row.matched === true,
     }),
-    (row) => [row.createdAt.toISOString(), row.id],
+    positionOf,
   );
 }
 

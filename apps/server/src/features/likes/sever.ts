@@ -4,6 +4,7 @@ import { lockPair } from '../../platform/database/locks';
 import type { Member } from '../../platform/http/caller';
 import type { Parts } from '../../platform/platform';
 import { unavailable } from '../../platform/refusal';
+import { LISTS_CHANGED } from '../members/notices';
 import { requireVisibleMember } from '../members/queries';
 import { endMatch, voidLike } from './swipe-queries';
 
@@ -31,10 +32,5 @@ export async function unmatch(
     await voidLikesBetween(trx, caller.id, memberId);
   });
 
-  for (const userId of [caller.id, memberId]) {
-    events.publish(userId, {
-      type: 'stale',
-      topics: ['likes', 'members', 'flirts', 'conversations'],
-    });
-  }
+  for (const userId of [caller.id, memberId]) events.publish(userId, LISTS_CHANGED);
 }

@@ -3,7 +3,7 @@ import type { LogEntry, Person } from '@td/core/api/moderation';
 import { sql, type Insertable, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../platform/database/database';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
-import { isPast, type TimePosition } from '../safety/position';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import type { Row } from './lists';
 import { personIn } from './person';
 

@@ -2,7 +2,7 @@ import type { Page } from '@td/core/api/shapes';
 import type { Caller } from '../../platform/http/caller';
 import { openPager } from '../../platform/paging';
 import type { Secrets } from '../../platform/secrets';
-import { positionOf, timePosition, type TimePosition } from '../safety/position';
+import { positionOf, timePosition, type TimePosition } from '../../platform/time-position';
 
 /** An item of the API as the database gives it. */
 export type Row<Item> = Omit<Item, 'createdAt'> & { createdAt: Date };

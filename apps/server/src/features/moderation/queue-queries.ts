@@ -3,7 +3,7 @@ import type { Person, Ticket, Workload } from '@td/core/api/moderation';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
-import { isPast, type TimePosition } from '../safety/position';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import type { Row } from './lists';
 import { personIn } from './person';
 import { awaitsModerator } from './report-queries';

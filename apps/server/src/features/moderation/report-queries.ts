@@ -10,7 +10,7 @@ import type { CalendarDate } from '@td/core/rules/age';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../platform/database/database';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
-import { isPast, type TimePosition } from '../safety/position';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import type { Row } from './lists';
 import { personIn } from './person';
 

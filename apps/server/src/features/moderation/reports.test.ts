@@ -9,7 +9,7 @@ import type { TestMember } from '../../../test/members';
 import { queueReport, report, suspend } from '../../../test/safety';
 import { setUpServer } from '../../../test/setup';
 import { connect } from '../../../test/socket';
-import { LISTS_CHANGED } from '../safety/contacts';
+import { LISTS_CHANGED } from '../members/notices';
 
 const server = setUpServer();
 let moderator: TestMember, ana: TestMember, rex: TestMember;

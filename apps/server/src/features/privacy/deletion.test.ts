@@ -16,8 +16,8 @@ import type { TestMember } from '../../../test/members';
 import { suspend } from '../../../test/safety';
 import { setUpServer } from '../../../test/setup';
 import { connect } from '../../../test/socket';
+import { LISTS_CHANGED } from '../members/notices';
 import { photoFileNames } from '../photos/files';
-import { LISTS_CHANGED } from '../safety/contacts';
 import { purgeDeleted } from './deletion';
 
 const server = setUpServer();

@@ -5,7 +5,7 @@ import { addMessages } from '../../../test/chat';
 import { like, storedMatches, unmatch } from '../../../test/likes';
 import type { TestMember } from '../../../test/members';
 import { setUpServer } from '../../../test/setup';
-import { LISTS_CHANGED } from './contacts';
+import { LISTS_CHANGED } from '../members/notices';
 
 const server = setUpServer();
 

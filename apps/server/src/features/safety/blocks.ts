@@ -5,9 +5,10 @@ import type { Member } from '../../platform/http/caller';
 import { openPager } from '../../platform/paging';
 import type { Parts } from '../../platform/platform';
 import { invalidField } from '../../platform/refusal';
+import { positionOf, timePosition } from '../../platform/time-position';
 import { voidLikesBetween } from '../likes/sever';
-import { LISTS_CHANGED, showsInListsOf } from './contacts';
-import { positionOf, timePosition } from './position';
+import { LISTS_CHANGED } from '../members/notices';
+import { showsInListsOf } from './contacts';
 import { deleteBlock, findBlocks, insertBlock } from './queries';
 
 /** Works on any id, so that the answer says nothing about who exists or who is hidden. */

@@ -1,15 +1,10 @@
 /** Whose Likes, Flirts and Chats a member appears in, and so who must hear when they vanish. */
-import type { Notice } from '@td/core/api/socket';
 import { onlineSince } from '@td/core/rules/presence';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
 import type { Parts } from '../../platform/platform';
+import { LISTS_CHANGED } from '../members/notices';
 import { isEstranged } from '../members/visibility';
-
-export const LISTS_CHANGED: Notice = {
-  type: 'stale',
-  topics: ['members', 'likes', 'flirts', 'conversations'],
-};
 
 function contactsOf(userId: string): RawBuilder<{ id: string }> {
   return sql`

@@ -3,8 +3,8 @@ import { EVIDENCE_MESSAGES } from '@td/core/api/safety';
 import { sql, type Insertable } from 'kysely';
 import type { Database, Tables } from '../../platform/database/database';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
+import { isPast, type TimePosition } from '../../platform/time-position';
 import { couldSeeUnblocked, type Viewer } from '../members/visibility';
-import { isPast, type TimePosition } from './position';
 
 export async function insertBlock(db: Database, block: Tables['blocks']): Promise<void> {
   await db

@@ -5,8 +5,8 @@ import { z } from 'zod';
 export const timePosition = z.tuple([z.number(), z.string()]);
 export type TimePosition = z.output<typeof timePosition>;
 
-export function positionOf(row: { createdAt: Date; id: string }): TimePosition {
-  return [row.createdAt.getTime(), row.id];
+export function positionOf(row: { createdAt: Date; id: string | number }): TimePosition {
+  return [row.createdAt.getTime(), String(row.id)];
 }
 
 /** Whether a row is later (`>`) or earlier (`<`) than the position. Without one, every row is. */
