@@ -20,12 +20,13 @@ class StoreError extends Error {
 
 /** A private bucket in any S3-compatible store, addressed by path. */
 export function createS3Store({ endpoint, name: bucket, ...credentials }: Bucket): FileStore {
-  const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });
+  const client = new AwsClient({ ...credentials, service: 's3' });
   const base = `${endpoint.replace(/\/$/, '')}/${bucket}`;
 
   async function request(method: string, name: string, body?: Buffer): Promise<Buffer | undefined> {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const response = await client.fetch(`${base}/${name}`, { method, body, signal });
+    const signed = await client.sign(`${base}/${name}`, { method, body });
+    // Not on the request: Node forgets a Request's signal once that is garbage-collected.
+    const response = await fetch(signed, { signal: AbortSignal.timeout(TIMEOUT_MS) });
     const bytes = Buffer.from(await response.arrayBuffer());
     if (response.ok) return bytes;
     // A missing bucket is a 404 too, and must not pass for a missing photo.
