@@ -38,14 +38,16 @@ function withinDeadline(sending: Promise<unknown>): Promise<unknown> {
 }
 
 export function createSmtpMailer(url: string, fromAddress: string): Mailer {
+  // A relay on the same machine usually offers a self-signed certificate, and needs none.
+  const isLocal = isLoopback(new URL(url).hostname);
   const transport = createTransport({
     url,
     dnsTimeout: SMTP_STEP_TIMEOUT_MS,
     connectionTimeout: SMTP_STEP_TIMEOUT_MS,
     greetingTimeout: SMTP_STEP_TIMEOUT_MS,
     socketTimeout: SMTP_STEP_TIMEOUT_MS,
-    // A relay on the same machine usually offers a self-signed certificate, and needs none.
-    ignoreTLS: isLoopback(new URL(url).hostname),
+    ignoreTLS: isLocal,
+    requireTLS: !isLocal,
   });
   return {
     async send(mail) {
