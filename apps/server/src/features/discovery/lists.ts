@@ -8,11 +8,11 @@ import type { Parts } from '../../platform/platform';
 import { invalidField } from '../../platform/refusal';
 import { toCard } from '../members/cards';
 import { searchFor, type Searcher } from './search';
-import { countUnswiped, findOnline, findUnswiped } from './search-queries';
+import { countUnswiped, findPage } from './search-queries';
+import type { List } from './search-terms';
 
 type ListParts = Parts<'db' | 'clock' | 'secrets'>;
 
-const FINDERS = { members: findUnswiped, online: findOnline };
 const rank = z.object({ km: z.int(), completeness: z.int(), memberId: id });
 
 /** The filters of a request, with the saved ones filling what it leaves out. */
@@ -26,7 +26,7 @@ export function filtersOf(viewer: Member, query: FilterQuery): Filters {
 async function listNearest(
   { db, clock, secrets }: ListParts,
   viewer: Searcher,
-  list: keyof typeof FINDERS,
+  list: List,
   filters: Filters,
   cursor: string | undefined,
 ): Promise<Page<Card>> {
@@ -35,7 +35,7 @@ async function listNearest(
   const order = `${list}:${viewer.latCell}:${viewer.lngCell}`;
   const pager = openPager(secrets, rank, { viewerId: viewer.id, list: order, cursor });
   return pager.page(
-    await FINDERS[list](db, searchFor(viewer, filters, now), pager.after),
+    await findPage(db, list, searchFor(viewer, filters, now), pager.after),
     (row) => toCard(row, viewer, now),
     ({ km, completeness, memberId }) => ({ km, completeness, memberId }),
   );

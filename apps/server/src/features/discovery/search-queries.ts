@@ -1,171 +1,133 @@
+import type { CalendarDate } from '@td/core/rules/age';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/database';
-import { defineStatement, type Placeholders } from '../../platform/database/statement';
+import {
+  defineStatement,
+  type Placeholders,
+  type Statement,
+} from '../../platform/database/statement';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
-import type { CardRow } from '../members/cards';
 import { wholeKmFrom } from '../members/distance';
-import { canDiscover } from '../members/visibility';
 import { ringsAround, STRIP_SHIFT, type Rings } from './rings';
 import type { Rank, Search } from './search';
+import {
+  belongsIn,
+  pageSearch,
+  ranksAfterCursor,
+  SEARCH_TYPES,
+  withCards,
+  type List,
+  type NearbyRow,
+  type PageSearch,
+} from './search-terms';
 
-export type NearbyRow = CardRow & Rank;
-type Values = Search & Rings & { afterKm: number; afterCompleteness: number; afterId: string };
-type $ = Placeholders<Values>;
+type Values = PageSearch & Rings;
+type Sql = RawBuilder<unknown>;
 
 const TYPES: Record<keyof Values, string> = {
-  viewerId: 'uuid',
-  viewerBit: 'smallint',
-  latCell: 'integer',
-  lngCell: 'integer',
-  km: 'integer',
-  identityBits: 'smallint[]',
-  bornAfter: 'date',
-  bornBy: 'date',
-  now: 'timestamptz',
-  onlineSince: 'timestamptz',
+  ...SEARCH_TYPES,
   edges: 'integer[]',
   latReaches: 'integer[]',
   wests: 'integer[]',
   easts: 'integer[]',
   strips: 'smallint[]',
   turns: 'integer[]',
-  afterKm: 'integer',
-  afterCompleteness: 'smallint',
-  afterId: 'uuid',
 };
 
-const MEMBER = {
-  id: sql.ref('member.member_id'),
-  interestMask: sql.ref('member.interest_mask'),
-  privateUntil: sql.ref('member.private_until'),
-};
+const INDEXES: Record<List, string> = { members: 'discoverable_members', online: 'online_members' };
 
-function inRing($: $, table: string, condition: RawBuilder<unknown>): RawBuilder<unknown> {
+function ringValues(search: Search, after?: Rank, fromKm = after?.km ?? 0): Values {
+  return Object.assign(pageSearch(search, after), ringsAround(search, fromKm, search.km));
+}
+
+/**
+ * The list's members, ring after ring, with `tail` ending the query of each ring. A lateral join is
+ * a loop in the rings' order, so a limit on the result leaves the outer rings unread.
+ */
+function ringByRing(list: List, $: Placeholders<Values>, tail: Sql = sql`offset 0`): Sql {
   const south = sql`(${$.latCell} - ${$.latReaches}[ring])`;
   const north = sql`(${$.latCell} + ${$.latReaches}[ring])`;
-  const stripAt = (lat: RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`(${lat} >> ${sql.lit(STRIP_SHIFT)}) - ${$.strips}[1] + 1`;
-  return sql`select boxed.* from unnest(${$.turns}) turn, lateral (
-    select member_id, completeness, birthdate, ${wholeKmFrom($)} as km
-    from ${sql.table(table)} member
-    where identity_bit = any(${$.identityBits})
-      and strip = any(${$.strips}[${stripAt(south)} : ${stripAt(north)}])
-      and lng_cell between ${$.wests}[ring] + turn and ${$.easts}[ring] + turn
-      and lat_cell between ${south} and ${north}
-      and ${condition}
-      and ${canDiscover({ id: $.viewerId, identityBit: $.viewerBit }, MEMBER, $.now)}
-    offset 0
-  ) boxed where km >= ${$.edges}[ring] and km < ${$.edges}[ring + 1]`;
-}
-
-function unswiped($: $): RawBuilder<unknown> {
-  return inRing(
-    $,
-    'discoverable_members',
-    sql`
-    birthdate > ${$.bornAfter} and birthdate <= ${$.bornBy}
-    and member_id not in (select to_user from swipes where in_force and from_user = ${$.viewerId})`,
-  );
-}
-
-function online($: $): RawBuilder<unknown> {
-  return inRing($, 'online_members', sql`last_active_at >= ${$.onlineSince}`);
-}
-
-function page($: $, members: RawBuilder<unknown>): RawBuilder<NearbyRow> {
-  const size = sql.lit(PAGE_FETCH_SIZE);
+  const stripAt = (lat: Sql): Sql => sql`(${lat} >> ${sql.lit(STRIP_SHIFT)}) - ${$.strips}[1] + 1`;
+  // The inner "offset 0" has each distance worked out once, and only for rows that pass the rest.
   return sql`
-    select page.member_id as "memberId", page.km, page.completeness, card.*,
-      (select last_active_at from online_members where member_id = page.member_id) as "lastActiveAt"
-    from (
-      select nearest.* from generate_series(1, cardinality(${$.wests})) ring, lateral (
-        ${members}
-          and (km, ${$.afterCompleteness}, member_id) > (${$.afterKm}, completeness, ${$.afterId})
-        order by km, completeness desc, member_id limit ${size}
-      ) nearest limit ${size}
-    ) page, lateral (
-      select display_name as "displayName", birthdate, gender_identity as "genderIdentity",
-        identity_label as "identityLabel", pronouns, lat_cell as "latCell", lng_cell as "lngCell",
-        card_photo_key as "cardPhotoKey"
-      from profiles where user_id = page.member_id offset 0
-    ) card`;
+    select found.* from generate_series(1, cardinality(${$.wests})) ring, lateral (
+      select boxed.* from unnest(${$.turns}) turn, lateral (
+        select member_id, completeness, birthdate, ${wholeKmFrom($)} as km
+        from ${sql.table(INDEXES[list])} member
+        where strip = any(${$.strips}[${stripAt(south)} : ${stripAt(north)}])
+          and lng_cell between ${$.wests}[ring] + turn and ${$.easts}[ring] + turn
+          and lat_cell between ${south} and ${north}
+          and ${belongsIn(list, $)}
+        offset 0
+      ) boxed
+      where km >= ${$.edges}[ring] and km < ${$.edges}[ring + 1] ${tail}
+    ) found`;
 }
 
-const unswipedPage = defineStatement<Values, NearbyRow>(TYPES, ($) => page($, unswiped($)));
-const onlinePage = defineStatement<Values, NearbyRow>(TYPES, ($) => page($, online($)));
-
-const START: Rank = { km: 0, completeness: 101, memberId: '00000000-0000-0000-0000-000000000000' };
-
-function valuesOf(search: Search, after: Rank = START): Values {
-  return {
-    ...search,
-    ...ringsAround(search, after.km, search.km),
-    afterKm: after.km,
-    afterCompleteness: after.completeness,
-    afterId: after.memberId,
-  };
+function pageStatement(list: List): Statement<Values, NearbyRow> {
+  const limit = sql`limit ${sql.lit(PAGE_FETCH_SIZE)}`;
+  return defineStatement<Values, NearbyRow>(TYPES, ($) => {
+    const inOrder = sql`and ${ranksAfterCursor($)} order by km, completeness desc, member_id ${limit}`;
+    return withCards(sql`${ringByRing(list, $, inOrder)} ${limit}`);
+  });
 }
 
-export function findUnswiped(db: Database, search: Search, after?: Rank): Promise<NearbyRow[]> {
-  return unswipedPage(db, valuesOf(search, after));
+const PAGES = { members: pageStatement('members'), online: pageStatement('online') };
+
+export function findPage(
+  db: Database,
+  list: List,
+  search: Search,
+  after?: Rank,
+): Promise<NearbyRow[]> {
+  return PAGES[list](db, ringValues(search, after));
 }
 
-export function findOnline(db: Database, search: Search, after?: Rank): Promise<NearbyRow[]> {
-  return onlinePage(db, valuesOf(search, after));
-}
-
-const countStatement = defineStatement<Values & { atMost: number }, { count: number }>(
+const count = defineStatement<Values & { atMost: number }, { count: number }>(
   { ...TYPES, atMost: 'integer' },
-  ($) => sql`select count(*) from (
-    select from generate_series(1, cardinality(${$.wests})) ring, lateral (${unswiped($)} offset 0) found
-    limit ${$.atMost}
-  ) counted`,
+  ($) => sql`select count(*) from (${ringByRing('members', $)} limit ${$.atMost}) counted`,
 );
 
 export async function countUnswiped(db: Database, search: Search, atMost: number): Promise<number> {
-  const [row] = await countStatement(db, { ...valuesOf(search), atMost });
+  const [row] = await count(db, { ...ringValues(search), atMost });
   return row?.count ?? 0;
 }
 
-const nearestStatement = defineStatement<Values, { km: number }>(
+const nearest = defineStatement<Values, { km: number }>(
   TYPES,
-  ($) => sql`select km from generate_series(1, cardinality(${$.wests})) ring,
-    lateral (${unswiped($)} order by km limit 1) nearest limit 1`,
+  ($) => sql`${ringByRing('members', $, sql`order by km limit 1`)} limit 1`,
 );
 
+/** The whole kilometres to the nearest member who is at least `fromKm` away. */
 export async function findNearestKm(
   db: Database,
   search: Search,
   fromKm: number,
 ): Promise<number | undefined> {
-  const [row] = await nearestStatement(db, valuesOf(search, { ...START, km: fromKm }));
+  const [row] = await nearest(db, ringValues(search, undefined, fromKm));
   return row?.km;
 }
 
-interface Neighbours {
-  older: string | null;
-  younger: string | null;
-}
+type AgeNeighbours = Record<'older' | 'younger', CalendarDate | null>;
 
-const neighboursStatement = defineStatement<
-  Values & { ownAfter: string; ownBy: string },
-  Neighbours
+const ageNeighbours = defineStatement<
+  Values & Record<'ownAfter' | 'ownBy', CalendarDate>,
+  AgeNeighbours
 >(
   { ...TYPES, ownAfter: 'date', ownBy: 'date' },
-  ($) => sql`select max(birthdate) filter (where birthdate <= ${$.ownAfter}) as older,
+  ($) => sql`
+    select max(birthdate) filter (where birthdate <= ${$.ownAfter}) as older,
       min(birthdate) filter (where birthdate > ${$.ownBy}) as younger
-    from generate_series(1, cardinality(${$.wests})) ring, lateral (${unswiped($)} offset 0) found`,
+    from (${ringByRing('members', $)}) wider`,
 );
 
+/** The birthdates in the `wider` search that are closest to the ages of `own`, on each side. */
 export async function findAgeNeighbours(
   db: Database,
   wider: Search,
   own: Search,
-): Promise<Neighbours | undefined> {
-  const [row] = await neighboursStatement(db, {
-    ...valuesOf(wider),
-    ownAfter: own.bornAfter,
-    ownBy: own.bornBy,
-  });
+): Promise<AgeNeighbours | undefined> {
+  const bounds = { ownAfter: own.bornAfter, ownBy: own.bornBy };
+  const [row] = await ageNeighbours(db, { ...ringValues(wider), ...bounds });
   return row;
 }
