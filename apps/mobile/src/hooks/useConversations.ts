@@ -6,7 +6,7 @@ import { usePagedQuery, type Paged } from './usePagedQuery';
 /** The lists and the badge, which every message changes. */
 export const INBOX_KEY = ['conversations', 'inbox'];
 
-export const conversationKey = (id: string): QueryKey => ['conversations', 'detail', id];
+const conversationKey = (id: string): QueryKey => ['conversations', 'detail', id];
 
 const idOf = ({ id }: Conversation): string => id;
 

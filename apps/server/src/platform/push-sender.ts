@@ -1,6 +1,6 @@
 import type { Device, PushTarget } from '@td/core/api/push';
 
-export interface Push {
+interface Push {
   title: string;
   body: string;
   /** To be delivered as the notification's data. */

@@ -22,7 +22,7 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const errorCode = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
+const errorCode = z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]);
 
 export const errorBody = z.object({
   error: z.object({
