@@ -5,10 +5,9 @@ import {
   type Cell,
 } from '@td/core/rules/place';
 
-/** As in the migration: a strip is 2⁴ cells of latitude. */
-export const STRIP_SHIFT = 4;
 const HALF_TURN = 180 * CELLS_PER_DEGREE;
-const GROWTH = 2.5;
+/** Each ring ends this many kilometres past the start of the first. */
+const RING_ENDS_KM = [2, 4, 8, 14, 22, 35, 60, 100, 170, 280];
 
 /**
  * Rings of whole kilometres around a viewer, nearest first, as arrays for SQL. Ring `i` runs from
@@ -26,12 +25,13 @@ export interface Rings {
 }
 
 /** Starts with thin rings, which fill a page in a city, and widens them for the countryside. */
-function edgesBetween(fromKm: number, toKm: number): number[] {
-  const edges = [fromKm];
-  for (let width = 1; fromKm + width < toKm; width = Math.floor(width * GROWTH)) {
-    edges.push(fromKm + width);
-  }
-  return fromKm < toKm ? [...edges, toKm] : edges;
+export function edgesBetween(fromKm: number, toKm: number): number[] {
+  if (fromKm >= toKm) return [];
+  // Farther out a single kilometre is a long ring, which often fills the page.
+  const ends = fromKm === 0 ? RING_ENDS_KM : [1, ...RING_ENDS_KM];
+  // A last ring that was only a sliver would scan nearly the same box twice.
+  const inner = ends.map((km) => fromKm + km).filter((km) => km < 0.75 * toKm);
+  return [fromKm, ...inner, toKm];
 }
 
 function latReach(km: number): number {
@@ -44,15 +44,21 @@ function lngReach(latCell: number, km: number): number {
   return sine >= 0 && sine < 1 ? Math.floor(Math.asin(sine) / RADIANS_PER_CELL) : HALF_TURN;
 }
 
-export function ringsAround({ latCell, lngCell }: Cell, fromKm: number, toKm: number): Rings {
-  const edges = edgesBetween(fromKm, toKm);
+/** Every group of 2^`shift` numbers that holds one from `first` to `last`. */
+export function groupsBetween(first: number, last: number, shift: number): number[] {
+  const groups = [];
+  for (let group = first >> shift; group <= last >> shift; group++) groups.push(group);
+  return groups;
+}
+
+export function ringsAround(
+  { latCell, lngCell }: Cell,
+  edges: number[],
+  stripShift: number,
+): Rings {
+  const toKm = Math.max(0, ...edges);
   const radii = edges.slice(1);
   const lngReaches = radii.map((km) => lngReach(latCell, km));
-  const strips = [];
-  const lastStrip = (latCell + latReach(toKm)) >> STRIP_SHIFT;
-  for (let strip = (latCell - latReach(toKm)) >> STRIP_SHIFT; strip <= lastStrip; strip++) {
-    strips.push(strip);
-  }
   const wraps = Math.abs(lngCell) + lngReach(latCell, toKm) >= HALF_TURN;
   return {
     edges,
@@ -60,7 +66,7 @@ export function ringsAround({ latCell, lngCell }: Cell, fromKm: number, toKm: nu
     wests: lngReaches.map((reach) => lngCell - reach),
     // Half a turn east is half a turn west, which must not be scanned twice.
     easts: lngReaches.map((reach) => lngCell + Math.min(reach, HALF_TURN - 1)),
-    strips,
+    strips: groupsBetween(latCell - latReach(toKm), latCell + latReach(toKm), stripShift),
     turns: wraps ? [0, (lngCell > 0 ? -2 : 2) * HALF_TURN] : [0],
   };
 }

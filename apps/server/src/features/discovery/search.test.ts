@@ -41,12 +41,19 @@ const anyMember = fc.record({
   blockedViewer: oneIn(20),
 });
 
-const anyFilters = fc.record({
+const broadFilters = fc.record({
   ageMin: fc.oneof(fc.constant(18), between(18, 32)),
   ageMax: fc.oneof(fc.constant(99), between(32, 50)),
   km: fc.oneof(between(5, 500), fc.constantFrom(5, 500)),
   identities: fc.oneof(identities, fc.constant([...IDENTITIES])),
 });
+
+/** A few years are looked up in an index of their own. */
+const anyFilters = fc
+  .tuple(broadFilters, oneIn(3), between(0, 7))
+  .map(([filters, isNarrow, years]) =>
+    isNarrow ? { ...filters, ageMax: filters.ageMin + years } : filters,
+  );
 
 type Drawn = (typeof anyMember extends fc.Arbitrary<infer Value> ? Value : never) & Cell;
 
@@ -206,7 +213,7 @@ it('lists, counts and widens exactly as a brute-force scan does, anywhere on Ear
         .add(countWith(filters) > 60 ? 'third page' : 'short');
     },
   );
-  await fc.assert(property, { numRuns: 30, endOnFailure: true });
+  await fc.assert(property, { numRuns: 36, endOnFailure: true });
   expect([...seen]).toEqual(
     expect.arrayContaining(['distance', 'age', 'nothing helps', 'third page']),
   );

@@ -5,6 +5,8 @@ import type { Cell } from '@td/core/rules/place';
 import { onlineSince } from '@td/core/rules/presence';
 import type { Viewer } from '../members/visibility';
 
+const BEFORE_ANY_BIRTH = '0001-01-01';
+
 export type Searcher = Viewer & Cell;
 
 /** Who is looking, and for whom, in the terms of the index. */
@@ -36,7 +38,7 @@ export function searchFor(viewer: Searcher, filters: Filters, now: Date): Search
     lngCell: viewer.lngCell,
     km,
     identityBits: coveredIdentities(identities).map(identityBit),
-    bornAfter: ageMax === AGE_FILTER.max ? '-infinity' : latestBirthdateFor(ageMax + 1, today),
+    bornAfter: ageMax === AGE_FILTER.max ? BEFORE_ANY_BIRTH : latestBirthdateFor(ageMax + 1, today),
     bornBy: latestBirthdateFor(ageMin, today),
     now,
     onlineSince: onlineSince(now),

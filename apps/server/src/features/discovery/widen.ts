@@ -3,13 +3,14 @@ import { ageOn, utcDate } from '@td/core/rules/age';
 import {
   AGE_FILTER,
   DISTANCE_FILTER_KM,
+  DISTANCE_STEPS_KM,
   distanceStepCovering,
   type Filters,
 } from '@td/core/rules/filters';
 import type { Parts } from '../../platform/platform';
 import { countMembers } from './lists';
 import { searchFor, type Searcher } from './search';
-import { findAgeNeighbours, findNearestKm } from './search-queries';
+import { findAgeNeighbours, findFirstRingKm } from './search-queries';
 
 type WidenParts = Parts<'db' | 'clock'>;
 
@@ -24,9 +25,9 @@ async function fartherOut(
   filters: Filters,
 ): Promise<Filters | undefined> {
   if (filters.km === FARTHEST) return undefined;
-  const everywhere = searchFor(viewer, { ...filters, km: FARTHEST }, clock.now());
-  const nearest = await findNearestKm(db, everywhere, filters.km);
-  return nearest === undefined ? undefined : { ...filters, km: distanceStepCovering(nearest) };
+  const edges = [filters.km, ...DISTANCE_STEPS_KM.filter((step) => step > filters.km)];
+  const km = await findFirstRingKm(db, searchFor(viewer, filters, clock.now()), edges);
+  return km === undefined ? undefined : { ...filters, km: distanceStepCovering(km) };
 }
 
 /** Moves one end of the age range by the fewest years that add a member; the upper end on a tie. */
@@ -65,8 +66,8 @@ async function smallestChange(
 ): Promise<[Widening['change'], Filters] | undefined> {
   const farther = await fartherOut(parts, viewer, filters);
   if (farther) return ['distance', farther];
-  const older = await moreAges(parts, viewer, filters);
-  if (older) return ['age', older];
+  const otherAges = await moreAges(parts, viewer, filters);
+  if (otherAges) return ['age', otherAges];
   if (filters.km === FARTHEST) return undefined;
   const anywhere = await moreAges(parts, viewer, { ...filters, km: FARTHEST });
   const both = anywhere && (await fartherOut(parts, viewer, { ...anywhere, km: filters.km }));

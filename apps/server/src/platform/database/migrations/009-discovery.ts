@@ -2,18 +2,26 @@ export const discovery = `
 -- What the nearby search needs of each active, onboarded member. Only the triggers below write it.
 create table discoverable_members (
   member_id uuid primary key references profiles on delete cascade,
-  private_until timestamptz,
+  -- Long past for a public member, since a null would slow the scan of every index entry.
+  private_until timestamptz not null,
   birthdate date not null,
   identity_bit smallint not null,
   interest_mask smallint not null,
-  -- A band of latitude 16 cells high, in which the index runs from west to east.
+  -- Bands of latitude 8 and 32 cells high, in which the indexes run from west to east.
   strip smallint not null,
+  wide_strip smallint not null,
+  -- Those born in the same 1,024 days.
+  cohort smallint not null,
   lat_cell smallint not null,
   lng_cell smallint not null,
   completeness smallint not null
 );
 create index discoverable_by_place
   on discoverable_members (identity_bit, strip, lng_cell, lat_cell, birthdate)
+  include (interest_mask, completeness, member_id, private_until);
+-- For a narrow range of ages, which would otherwise pass over most of what it scans.
+create index discoverable_by_cohort
+  on discoverable_members (identity_bit, cohort, wide_strip, lng_cell, lat_cell, birthdate)
   include (interest_mask, completeness, member_id, private_until);
 
 -- The same for those with a recent heartbeat, so that heartbeats never touch the table above.
@@ -24,11 +32,12 @@ create table online_members (
   primary key (member_id),
   foreign key (member_id) references discoverable_members on delete cascade
 ) with (fillfactor = 50);
-create index online_by_place on online_members (identity_bit, strip, lng_cell, lat_cell);
+create index online_by_place on online_members (identity_bit, wide_strip, lng_cell, lat_cell);
 
 create view discoverable_source as
-select user_id as member_id, private_until, birthdate, identity_bit, interest_mask,
-  lat_cell >> 4 as strip, lat_cell, lng_cell, completeness
+select user_id as member_id, coalesce(private_until, 'epoch') as private_until, birthdate,
+  identity_bit, interest_mask, lat_cell >> 3 as strip, lat_cell >> 5 as wide_strip,
+  (birthdate - date 'epoch') >> 10 as cohort, lat_cell, lng_cell, completeness
 from profiles join users on users.id = profiles.user_id
 where profiles.onboarded and users.status = 'active';
 

@@ -2,11 +2,13 @@ import type { CalendarDate } from '@td/core/rules/age';
 
 interface DiscoverableMember {
   memberId: string;
-  privateUntil: Date | null;
+  privateUntil: Date;
   birthdate: CalendarDate;
   identityBit: number;
   interestMask: number;
   strip: number;
+  wideStrip: number;
+  cohort: number;
   latCell: number;
   lngCell: number;
   completeness: number;

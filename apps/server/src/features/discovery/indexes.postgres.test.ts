@@ -21,7 +21,7 @@ it('keeps both indexes true while heartbeats, edits and suspensions race', async
 
   const rowsOf = async (table: string) =>
     (
-      await sql`select member_id, private_until from ${sql.table(table)} order by 1`.execute(
+      await sql`select member_id, private_until::text from ${sql.table(table)} order by 1`.execute(
         server.db,
       )
     ).rows;
