@@ -1,5 +1,7 @@
+// The library's own clean-up lets timers fire first, outside act. Ours is at the end of this file.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 import { queryClient } from '../src/services/queryClient';
 import { signOut } from '../src/store/session';
 import { server } from './server';
@@ -68,7 +70,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await signOut();
   onlineManager.setOnline(true);
 });

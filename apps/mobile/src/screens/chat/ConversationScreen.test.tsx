@@ -17,6 +17,8 @@ import { ConversationScreen } from './ConversationScreen';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('crypto').randomUUID() }));
 
+const me = anAccount({ entitlement: VIP });
+
 function LiveConversation({ id }: { id: string }) {
   useLiveUpdates();
   useChatSync();
@@ -28,7 +30,7 @@ async function open(conversation: ConversationDetail) {
   server.on(chatApi.get, () => conversation);
   server.on(chatApi.messages, () => pageOf(...stored));
   await renderApp(<LiveConversation id={conversation.id} />, {
-    me: anAccount({ entitlement: VIP }),
+    me,
   });
   await screen.findByText('Message 1');
   return stored;
@@ -70,7 +72,8 @@ it('reports nothing as read while the app is in the background', async () => {
 });
 
 it('says why a message was refused, and sends it again on request', async () => {
-  await open(aConversation());
+  const conversation = aConversation();
+  const stored = await open(conversation);
   FakeSocket.answer = (frame) =>
     frame.type === 'message.send'
       ? { type: 'error', code: 'forbidden', message: '', clientId: frame.clientId }
@@ -78,7 +81,11 @@ it('says why a message was refused, and sends it again on request', async () => 
   await write('Hello');
   expect(await screen.findByText('Not sent. You can’t write here right now.')).toBeOnTheScreen();
 
-  FakeSocket.answer = () => undefined;
+  // The refusal makes the app reload the history, which may come after the ack.
+  FakeSocket.answer = ({ type, clientId, body }) => {
+    if (type !== 'message.send') return;
+    stored.push(aMessage(conversation, 2, { senderId: me.id, clientId, body }));
+  };
   fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
   expect(await screen.findByLabelText(/^You: Hello.*Sent$/)).toBeOnTheScreen();
 });
@@ -92,7 +99,7 @@ it('wipes unsent messages on sign-out', async () => {
   expect(await onDisk()).toContain('A secret');
 
   screen.unmount();
-  await signOut();
+  await act(signOut);
 
   expect(await onDisk()).not.toContain('A secret');
   expect(useOutbox.getState().messages).toEqual([]);
