@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      /* A word wider than its box breaks, as it does on a phone. */
+      body [dir='auto'] {
+        overflow-wrap: anywhere;
+      }
     </style>
   </head>
   <body>

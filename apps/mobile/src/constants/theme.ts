@@ -100,6 +100,15 @@ export const typography = {
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
+/** How far the system's text size enlarges a text. */
+export const textScale = {
+  full: 2,
+  /** Type that is large to begin with grows less, as it does in the platforms' own styles. */
+  large: 1.6,
+  /** On a photo or in a track, which cannot grow with it. */
+  confined: 1.3,
+} as const;
+
 export const motion = {
   quickMs: 160,
   calmMs: 260,

@@ -7,6 +7,16 @@ export function nameAndAge({ displayName, age }: Pick<Card, 'displayName' | 'age
   return t('common.member.nameAndAge', { name: displayName, age });
 }
 
+const BRIEF_NAME_LENGTH = 16;
+
+/** For a tile or a row, where a long name would push the age out of sight. */
+export function briefNameAndAge({ displayName, age }: Card): string {
+  const letters = Array.from(displayName);
+  if (letters.length <= BRIEF_NAME_LENGTH) return nameAndAge({ displayName, age });
+  const start = letters.slice(0, BRIEF_NAME_LENGTH - 2).join('');
+  return nameAndAge({ displayName: `${start.trimEnd()}…`, age });
+}
+
 /** The member's own words, where they gave any. */
 export function identityText(member: Pick<Card, 'genderIdentity' | 'identityLabel'>): string {
   return member.identityLabel?.length

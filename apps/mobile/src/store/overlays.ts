@@ -12,3 +12,7 @@ export function stackOverlay(id: string): () => void {
 export function useTopOverlay(): string | undefined {
   return useOverlays(({ ids }) => ids[ids.length - 1]);
 }
+
+export function useIsCovered(id: string): boolean {
+  return useOverlays(({ ids }) => ids.slice(0, -1).includes(id));
+}

@@ -7,8 +7,8 @@ import { IconButton } from '../common/IconButton';
 
 interface Props {
   member: Card;
-  /** `bar` is the main button of a row; `wide`, one of a column. */
-  look: 'bar' | 'wide' | 'icon';
+  /** `bar` is the main button of a row; `lead`, of a column; `wide`, a lesser one of a column. */
+  look: 'bar' | 'lead' | 'wide' | 'icon';
 }
 
 export function ChatButton({ member, look }: Props): ReactNode {
@@ -20,7 +20,7 @@ export function ChatButton({ member, look }: Props): ReactNode {
     <IconButton icon="chatbubble-outline" label={name} aria-busy={isOpening} onPress={onPress} />
   ) : (
     <Button
-      look={look === 'bar' ? 'primary' : 'secondary'}
+      look={look === 'wide' ? 'secondary' : 'primary'}
       compact={look === 'bar'}
       icon="chatbubble-outline"
       label={t('chat.button.label')}

@@ -44,7 +44,7 @@ export function Header({ title, subtitle, back, action }: HeaderProps): ReactNod
           title
         )}
         {typeof subtitle === 'string' ? (
-          <Text preset="small" color="cream">
+          <Text preset="small" color="cream" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {subtitle}
           </Text>
         ) : (

@@ -9,11 +9,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, space } from '../../constants/theme';
-import { stackOverlay } from '../../store/overlays';
+import { stackOverlay, useIsCovered } from '../../store/overlays';
 import { Layer, type LayerProps } from './Layer';
 import { ToastHost } from './ToastHost';
 
-interface Props extends LayerProps {
+interface Props extends Omit<LayerProps, 'covered'> {
   visible: boolean;
   /** At the bottom it rises; in the centre it grows. */
   placement: 'bottom' | 'centre';
@@ -36,6 +36,7 @@ export function Overlay(props: Props): ReactNode {
 
 function OpenOverlay({ visible, placement, label, onClose, children }: Props): ReactNode {
   const id = useId();
+  const covered = useIsCovered(id);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const shown = useSharedValue(0);
@@ -55,7 +56,7 @@ function OpenOverlay({ visible, placement, label, onClose, children }: Props): R
   }));
 
   return (
-    <Layer label={label} onClose={onClose}>
+    <Layer covered={covered} label={label} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, !visible && styles.closing]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, space } from '../../constants/theme';
+import { colors, radius, sizes, space, textScale } from '../../constants/theme';
 import { t } from '../../i18n';
 import { Badge } from './Badge';
 import { Text } from './Text';
@@ -36,7 +36,12 @@ export function Segments<Value extends string>({
           onPress={() => onChange(value)}
           style={[styles.segment, value === current && styles.selected]}
         >
-          <Text preset="label" color={value === current ? 'teal' : 'textSoft'} centered>
+          <Text
+            preset="label"
+            color={value === current ? 'teal' : 'textSoft'}
+            centered
+            maxFontSizeMultiplier={textScale.confined}
+          >
             {label}
           </Text>
           <Badge count={count} max={MAX_COUNT} />

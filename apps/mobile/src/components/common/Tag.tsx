@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space, type ColorName } from '../../constants/theme';
+import { colors, radius, space, textScale, type ColorName } from '../../constants/theme';
 import { Text } from './Text';
 
 const TONES = {
@@ -22,7 +22,12 @@ export function Tag({ label, tone = 'cream', style }: Props): ReactNode {
   const { ink, fill } = TONES[tone];
   return (
     <View style={[styles.tag, { backgroundColor: colors[fill] }, style]}>
-      <Text preset="caption" color={ink} style={styles.label}>
+      <Text
+        preset="caption"
+        color={ink}
+        maxFontSizeMultiplier={tone === 'dark' ? textScale.confined : textScale.full}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '../../constants/theme';
-
-const MAX_TEXT_SCALE = 2;
+import { colors, textScale, typography, type ColorName } from '../../constants/theme';
 
 interface Props extends TextProps {
   preset?: keyof typeof typography;
@@ -17,9 +15,10 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
+  const isLarge = typography[preset].fontSize > typography.body.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={isLarge ? textScale.large : textScale.full}
       style={[
         typography[preset],
         { color: colors[color] },

@@ -7,6 +7,7 @@ import { keyProps } from './keys';
 
 const PAGE_STEPS = 5;
 const DRAG_SLOP = 4;
+const THUMB_RADIUS = sizes.target / 2 - space.sm;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface Thumb {
@@ -59,14 +60,13 @@ export function ThumbTrack({ min, max, thumbs, onCommit }: Props): ReactNode {
     .runOnJS(true)
     .onStart(({ x }) => commit(nearest(x), valueAt(x)));
 
-  const from = second ? offsetOf(first.value) : 0;
+  const from = second ? offsetOf(first.value) + THUMB_RADIUS : 0;
+  const to = offsetOf((second ?? first).value) + THUMB_RADIUS;
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View style={styles.area} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View style={styles.track}>
-          <View
-            style={[styles.filled, { left: from, width: offsetOf((second ?? first).value) - from }]}
-          />
+          <View style={[styles.filled, { left: from, width: to - from }]} />
         </View>
         {thumbs.map(({ label, value, valueText }, index) => {
           const by = (steps: number) => () => commit(index, value + steps);
@@ -108,11 +108,11 @@ export function ThumbTrack({ min, max, thumbs, onCommit }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Drawn out, so that a thumb at either end lines up with the text above it.
+  // Drawn out, so that the track lines up with the text above it.
   area: { height: sizes.target, justifyContent: 'center', marginHorizontal: -space.sm },
   track: {
     height: sizes.bar,
-    marginHorizontal: sizes.target / 2,
+    marginHorizontal: space.sm,
     borderRadius: radius.round,
     backgroundColor: colors.track,
   },

@@ -70,6 +70,8 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
       else turn(x < size.width / 2 ? -1 : 1);
     });
 
+  // A cut at a paragraph's end would put the ellipsis straight after a full stop.
+  const opening = profile?.about?.split('\n')[0];
   const facts = joinFacts(identityText(member), member.pronouns, bandText(member.distanceBand));
   return (
     <GestureDetector gesture={Gesture.Race(motion.drag, tap)}>
@@ -103,9 +105,9 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
           <Text preset="small" color="textSoft">
             {facts}
           </Text>
-          {Boolean(profile?.about) && (
+          {Boolean(opening) && (
             <Text preset="small" numberOfLines={2}>
-              {profile?.about}
+              {opening}
             </Text>
           )}
         </View>

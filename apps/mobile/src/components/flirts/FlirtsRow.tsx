@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlirtSummary } from '@td/core/api/flirts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../constants/theme';
+import { colors, radius, sizes, space } from '../../constants/theme';
 import { useFlirtSummary } from '../../hooks/useFlirts';
 import { t } from '../../i18n';
 import { GlassCard } from '../common/GlassCard';
@@ -18,7 +18,7 @@ function statusOf(summary: FlirtSummary | undefined): string {
 }
 
 /** The way from the Likes page to the Flirts screen, with the newest senders' faces. */
-export function FlirtsRow(): ReactNode {
+export function FlirtsRow({ compact }: { compact: boolean }): ReactNode {
   const navigation = useNavigation();
   const summary = useFlirtSummary();
   const status = statusOf(summary);
@@ -27,17 +27,22 @@ export function FlirtsRow(): ReactNode {
       aria-label={t('common.withCount', { label: t('flirts.title'), amount: status })}
       onPress={() => navigation.navigate('Flirts')}
     >
-      <GlassCard style={styles.row}>
+      <GlassCard style={[styles.row, compact && styles.compactRow]}>
         {summary?.senders.length ? (
           <View style={styles.faces}>
             {summary.senders.map(({ id, displayName, photo }) => (
-              <Avatar key={id} member={{ displayName, photo }} size="sm" style={styles.face} />
+              <Avatar
+                key={id}
+                member={{ displayName, photo }}
+                size={compact ? 'xs' : 'sm'}
+                style={styles.face}
+              />
             ))}
           </View>
         ) : (
           <IconDisc name="sparkles" />
         )}
-        <View style={styles.words}>
+        <View style={[styles.words, compact && styles.oneLine]}>
           <Text preset="strong">{t('flirts.title')}</Text>
           <Text preset="small" color={summary?.unseen ? 'cream' : 'textSoft'}>
             {status}
@@ -53,6 +58,7 @@ const OVERLAP = space.md;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  compactRow: { minHeight: sizes.target, paddingVertical: space.xs },
   faces: { flexDirection: 'row', paddingLeft: OVERLAP },
   face: {
     marginLeft: -OVERLAP,
@@ -61,4 +67,5 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
   },
   words: { flex: 1 },
+  oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -19,12 +19,11 @@ function cellsFor(count: number): Cell[] {
 }
 
 /** Liked me for a free member, drawn from the count alone. */
-export function HiddenLikes({ list, header }: { list: LikeList; header: ReactNode }): ReactNode {
+export function HiddenLikes({ list }: { list: LikeList }): ReactNode {
   const count = list.firstPage?.count ?? 0;
   return (
     <PagedList<Cell>
       list={{ ...list, items: cellsFor(count), keyOf: String, nextPage: 'none' }}
-      header={header}
       columns={COLUMNS}
       kindOf={(cell) => typeof cell}
       isWide={(cell) => cell === 'offer'}

@@ -9,13 +9,12 @@ import { MemberTile, MemberTileSkeleton } from '../members/MemberTile';
 import { NoLikes } from './NoLikes';
 import type { SegmentProps } from './SegmentPane';
 
-export function ILiked({ isShowing, header }: SegmentProps): ReactNode {
+export function ILiked({ isShowing }: SegmentProps): ReactNode {
   const list = useLikeList('i_liked', { isShowing });
   const now = useServerNow(millisecondsInMinute);
   return (
     <PagedList
       list={list}
-      header={header}
       columns={2}
       renderItem={(like) => (
         <MemberTile

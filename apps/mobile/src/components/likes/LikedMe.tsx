@@ -13,7 +13,7 @@ import { LikerTile } from './LikerTile';
 import { NoLikes } from './NoLikes';
 import type { SegmentProps } from './SegmentPane';
 
-export function LikedMe({ isShowing, header, sort }: SegmentProps & { sort: LikeSort }): ReactNode {
+export function LikedMe({ isShowing, sort }: SegmentProps & { sort: LikeSort }): ReactNode {
   const { vip } = useEntitlement();
   const list = useLikeList('liked_me', { isShowing, sort });
   const isNew = useNewMarks(list.firstPage);
@@ -22,14 +22,13 @@ export function LikedMe({ isShowing, header, sort }: SegmentProps & { sort: Like
   const now = useServerNow(millisecondsInMinute);
 
   // When VIP ends the faces go at once; after a purchase the art stays until they have loaded.
-  if (!vip || list.firstPage?.locked) return <HiddenLikes list={list} header={header} />;
+  if (!vip || list.firstPage?.locked) return <HiddenLikes list={list} />;
 
   return (
     <PagedList
       // Another order starts from the top.
       key={sort}
       list={{ ...list, items: list.items.filter(({ member }) => !answering.includes(member.id)) }}
-      header={header}
       columns={2}
       renderItem={(like) => (
         <LikerTile

@@ -15,7 +15,7 @@ import { MemberMenu } from '../safety/MemberMenu';
 import { NoLikes } from './NoLikes';
 import type { SegmentProps } from './SegmentPane';
 
-export function Mutual({ isShowing, header }: SegmentProps): ReactNode {
+export function Mutual({ isShowing }: SegmentProps): ReactNode {
   const list = useLikeList('mutual', { isShowing });
   const isNew = useNewMarks(list.firstPage);
   useMarkSeen('mutual', list.firstPage, { isShowing });
@@ -24,7 +24,6 @@ export function Mutual({ isShowing, header }: SegmentProps): ReactNode {
   return (
     <PagedList
       list={list}
-      header={header}
       renderItem={(match) => (
         <MemberRow
           member={match.member}

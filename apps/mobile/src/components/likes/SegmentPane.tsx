@@ -6,7 +6,6 @@ import { offstage } from './offstage';
 export interface SegmentProps {
   /** The member is looking at this segment. */
   isShowing: boolean;
-  header: ReactNode;
 }
 
 interface Props {

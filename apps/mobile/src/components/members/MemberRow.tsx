@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
-import { nameAndAge, spokenMember } from '../../i18n/members';
+import { briefNameAndAge, spokenMember } from '../../i18n/members';
 import { GlassCard } from '../common/GlassCard';
 import { Icon, type IconName } from '../common/Icon';
 import { Skeleton } from '../common/Skeleton';
@@ -49,7 +49,7 @@ export function MemberRow({
           <View style={styles.grow}>
             <View style={styles.name}>
               <Text preset="strong" numberOfLines={2} style={styles.shrink}>
-                {nameAndAge(member)}
+                {briefNameAndAge(member)}
               </Text>
               {mark !== undefined && <Tag label={mark} style={styles.mark} />}
             </View>

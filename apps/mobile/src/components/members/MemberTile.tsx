@@ -1,7 +1,7 @@
 import type { Card } from '@td/core/api/shapes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, space } from '../../constants/theme';
+import { radius, sizes, space, textScale } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { bandText, identityText, joinFacts, spokenMember } from '../../i18n/members';
 import { Gradient } from '../common/Gradient';
@@ -39,7 +39,12 @@ export function MemberTile({
       <View style={styles.caption}>
         <Gradient name="photoShade" direction="down" />
         <MemberName member={member} />
-        <Text preset="caption" color="textSoft" numberOfLines={2}>
+        <Text
+          preset="caption"
+          color="textSoft"
+          numberOfLines={2}
+          maxFontSizeMultiplier={textScale.confined}
+        >
           {detail}
         </Text>
       </View>

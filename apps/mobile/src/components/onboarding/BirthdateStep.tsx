@@ -27,7 +27,7 @@ export function BirthdateStep(): ReactNode {
     >
       <View style={styles.parts}>
         {PARTS.map(({ name, digits, next }) => (
-          <View key={name} style={{ flex: digits + 2 }}>
+          <View key={name} style={styles.part}>
             <Controller
               control={form.control}
               name={name}
@@ -59,4 +59,5 @@ export function BirthdateStep(): ReactNode {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  part: { flex: 1 },
 });

@@ -23,7 +23,7 @@ import { t } from '../../i18n';
 
 const LISTS = { liked_me: LikedMe, i_liked: ILiked, mutual: Mutual };
 
-/** On a shorter screen, or with larger text, the Flirts row scrolls away with the list. */
+/** On a shorter screen, or with larger text, the top of the page leaves more to the list. */
 const ROOMY_HEIGHT = 640;
 
 type Props = StaticScreenProps<{ segment?: LikeSegment } | undefined>;
@@ -56,7 +56,10 @@ export function LikesScreen({ route }: Props): ReactNode {
     <Screen
       layout="fill"
       title={t('likes.title')}
-      subtitle={t(count < LIKE_COUNT_LIMIT ? 'likes.subtitle' : 'likes.subtitleCapped', { count })}
+      subtitle={
+        isRoomy &&
+        t(count < LIKE_COUNT_LIMIT ? 'likes.subtitle' : 'likes.subtitleCapped', { count })
+      }
       action={
         vip &&
         selected === 'liked_me' &&
@@ -73,7 +76,7 @@ export function LikesScreen({ route }: Props): ReactNode {
       }
     >
       <View style={styles.top}>
-        {isRoomy && <FlirtsRow />}
+        <FlirtsRow compact={!isRoomy} />
         <Segments
           segments={segments}
           value={selected}
@@ -85,11 +88,7 @@ export function LikesScreen({ route }: Props): ReactNode {
           const List = LISTS[value];
           return (
             <SegmentPane key={value} label={label} selected={value === selected}>
-              <List
-                isShowing={isFocused && value === selected}
-                header={!isRoomy && <FlirtsRow />}
-                sort={sort}
-              />
+              <List isShowing={isFocused && value === selected} sort={sort} />
             </SegmentPane>
           );
         })}
