@@ -4,7 +4,7 @@ import { discoveryApi } from '@td/core/api/discovery';
 import { like } from '../apps/server/test/likes';
 import { PASSWORD } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
-import { button, field, heading } from './support/locators';
+import { button, dialog, field, heading } from './support/locators';
 import { expect, test } from './support/test';
 
 async function logIn(page: Page, email: string, password = PASSWORD) {
@@ -20,9 +20,7 @@ test('sign-up shows its errors inline, and keeps what was typed', async ({ serve
   await expectAccessible(page);
 
   await button(page, 'Continue with Google').click();
-  await expect(
-    page.getByRole('dialog', { name: 'Google sign-in isn’t set up here' }),
-  ).toBeVisible();
+  await expect(dialog(page, 'Google sign-in isn’t set up here')).toBeVisible();
   await button(page, 'Use email').click();
 
   await field(page, 'Email').fill('sam');
@@ -60,7 +58,7 @@ test('after one member signs out, the next sees nothing of theirs', async ({
   await page.getByRole('tab', { name: 'Me', exact: true }).click();
   await button(page, /^Settings/).click();
   await button(page, /^Sign out/).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
 
   await button(page, 'I have an account').click();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Ada|Crush/);

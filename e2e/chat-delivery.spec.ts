@@ -1,6 +1,7 @@
 import { addMessages, bodiesOf, chattingPair, numbered } from '../apps/server/test/chat';
 import { expectAccessible } from './support/accessibility';
 import { bubble, bubbles, interceptSocket, messageField, write } from './support/chat';
+import { button } from './support/locators';
 import { expect, test } from './support/test';
 
 test('check 9: a message sent in airplane mode is pending, then delivered once', async ({
@@ -63,7 +64,7 @@ test('two messages sent offline survive the app being killed, and missed ones ar
   await expect(bubbles(page)).toHaveText([/First.*Pending/, /Second.*Pending/]);
 
   await page.reload();
-  await expect(page.getByRole('button', { name: /^Bo, / })).toBeVisible();
+  await expect(button(page, /^Bo, /)).toBeVisible();
   await expect(bubbles(page)).toHaveText([/First.*Pending/, /Second.*Pending/]);
   await boSocket.say(id, 'Meanwhile');
   await network.setDown(false);
@@ -94,8 +95,8 @@ test('a long history pages back, and the field takes 1,000 flags but not 1,001',
   await messageField(page).fill(flag.repeat(1001));
   await expect(page.getByText('1001/1000')).toBeVisible();
   await expect(page.getByText('Use at most 1000 characters.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Send' })).toBeDisabled();
-  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Send')).toBeDisabled();
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
 
   await write(page, flag.repeat(1000));
   await expect(bubbles(page).last()).toHaveAccessibleName(/Sent$/);

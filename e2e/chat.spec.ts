@@ -5,6 +5,7 @@ import { flirt } from '../apps/server/test/flirts';
 import { like } from '../apps/server/test/likes';
 import { expectAccessible } from './support/accessibility';
 import { bubble, bubbles, messageField, write } from './support/chat';
+import { button, heading } from './support/locators';
 import { expect, test } from './support/test';
 
 test('check 11: after VIP expired yesterday, Chats shows the upgrade prompt and private mode is off', async ({
@@ -25,14 +26,14 @@ test('check 11: after VIP expired yesterday, Chats shows the upgrade prompt and 
   server.clock.set(addHours(vipUntil, 24));
 
   await signIn(ada, 'chats');
-  await expect(page.getByRole('heading', { name: 'Chat with VIP' })).toBeVisible();
+  await expect(heading(page, 'Chat with VIP')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('tab', { name: /^Me/ }).click();
   await expect(page.getByRole('switch', { name: /Private mode/ })).not.toBeChecked();
 
   expect((await ada.call(profilesApi.me)).profile).toMatchObject({ isPrivate: false });
   await signIn(bo, 'matches', otherPage);
-  await expect(otherPage.getByRole('button', { name: /^Ada, 30/ })).toBeVisible();
+  await expect(button(otherPage, /^Ada, 30/)).toBeVisible();
 });
 
 test('a VIP answers a flirt, and the free member reads it, upgrades and replies', async ({
@@ -45,7 +46,7 @@ test('a VIP answers a flirt, and the free member reads it, upgrades and replies'
   const bo = await server.addMember({ displayName: 'Bo' });
   await signIn(bo, 'chats', otherPage);
   await signIn(ada, `members/${bo.id}`);
-  const chat = page.getByRole('button', { name: 'Chat with Bo' });
+  const chat = button(page, 'Chat with Bo');
   await chat.click();
   await expect(page.getByText('Chat opens when you like each other')).toBeVisible();
 
@@ -54,20 +55,20 @@ test('a VIP answers a flirt, and the free member reads it, upgrades and replies'
   await write(page, 'Thanks for the <b>wink</b>');
 
   await expect(otherPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
-  await otherPage.getByRole('button', { name: /^Ada, 1 unread message/ }).click();
+  await button(otherPage, /^Ada, 1 unread message/).click();
   await expect(bubbles(otherPage)).toContainText(['Thanks for the <b>wink</b>']);
   await expect(bubble(page, 'wink')).toHaveAccessibleName(/Read$/);
   await expect(messageField(otherPage)).toBeHidden();
   await expectAccessible(otherPage);
 
   for (const name of ['Upgrade to reply', 'Continue', 'Start VIP', 'Done']) {
-    await otherPage.getByRole('button', { name }).click();
+    await button(otherPage, name).click();
   }
   await write(otherPage, 'You’re welcome');
   await expect(bubbles(page)).toContainText(['wink', 'You’re welcome']);
 
-  await otherPage.getByRole('button', { name: 'Back' }).click();
-  await expect(otherPage.getByRole('button', { name: /^Ada, You: You’re welcome/ })).toBeVisible();
+  await button(otherPage, 'Back').click();
+  await expect(button(otherPage, /^Ada, You: You’re welcome/)).toBeVisible();
   await expect(otherPage.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
   await expectAccessible(otherPage);
 });
@@ -81,15 +82,15 @@ test('a chat opens from a new match, and its menu opens the profile', async ({
   const bo = await server.addMember({ displayName: 'Bo' });
   await like(bo, ada);
   await signIn(ada, `members/${bo.id}`);
-  await page.getByRole('button', { name: 'Like', exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Chat with Bo' }).click();
+  await button(page, 'Like').click();
+  await button(page.getByRole('dialog'), 'Chat with Bo').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('Say hello to Bo')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: /options.*Bo/i }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'View profile' }).click();
-  await expect(page.getByRole('heading', { name: 'Bo, 30' })).toBeVisible();
+  await button(page, /options.*Bo/i).click();
+  await button(page.getByRole('dialog'), 'View profile').click();
+  await expect(heading(page, 'Bo, 30')).toBeVisible();
 });
 
 test('signing out takes the phone’s token with it, and the next member starts without', async ({
@@ -104,8 +105,8 @@ test('signing out takes the phone’s token with it, and the next member starts 
   await expect(notifications).toBeChecked();
   expect(await devices()).toHaveLength(1);
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await button(page, /^Sign out/).click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect.poll(devices).toEqual([]);
 
   await signIn(await server.addMember(), 'settings');

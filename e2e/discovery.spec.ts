@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { profilesApi } from '@td/core/api/profiles';
 import { coverageMask, identityBit } from '@td/core/rules/identity';
 import { cellOf } from '@td/core/rules/place';
 import { BERLIN, kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button, heading, tile } from './support/locators';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const tile = (page: Page, name: string) => button(page, new RegExp(`^${name}, \\d+`));
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 /** Members without photos, in two statements, because adding them one by one takes a minute. */
 async function addCrowd({ db, clock }, size: number) {

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { addLikers, block, like, undo } from '../apps/server/test/likes';
 import { kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button, dialog, heading } from './support/locators';
 import { expect, test } from './support/test';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const hiddenTiles = (page: Page) => button(page, /^Hidden like/);
 const tiles = (page: Page) => page.getByRole('tabpanel').getByTestId('member-tile');
 
@@ -34,8 +34,8 @@ test('check 2: a like returned in Quick Match shows the overlay, and each in the
   await expect(tab(otherPage, 'I liked, 1')).toBeVisible();
 
   await signIn(ash, 'quick-match');
-  await page.getByRole('button', { name: 'Like', exact: true }).click();
-  await expect(page.getByRole('dialog', { name: 'It’s a match' })).toContainText('Bo');
+  await button(page, 'Like').click();
+  await expect(dialog(page, 'It’s a match')).toContainText('Bo');
 
   await expect(otherPage.getByRole('alert')).toContainText('It’s a match! Ash likes you too.');
   await button(otherPage, 'View').click();
@@ -44,14 +44,11 @@ test('check 2: a like returned in Quick Match shows the overlay, and each in the
 
   await page.goto('/app/likes?segment=mutual');
   await button(page, 'Chat with Bo').click();
-  await expect(page.getByRole('dialog', { name: 'Chat with your matches' })).toBeVisible();
+  await expect(dialog(page, 'Chat with your matches')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'More options for Bo').click();
   await button(page, 'Unmatch').click();
-  await page
-    .getByRole('dialog', { name: 'Unmatch Bo?' })
-    .getByRole('button', { name: 'Unmatch' })
-    .click();
+  await button(dialog(page, 'Unmatch Bo?'), 'Unmatch').click();
   for (const phone of [page, otherPage])
     await expect(phone.getByText('No matches yet')).toBeVisible();
 });
@@ -99,7 +96,7 @@ test('check 7: a free member sees a count and blurred tiles, which a purchase re
   }
 
   await hiddenTiles(page).first().click();
-  await expect(page.getByRole('dialog', { name: 'See who likes you' })).toBeVisible();
+  await expect(dialog(page, 'See who likes you')).toBeVisible();
   await page.getByRole('radio', { name: /1 week/ }).click();
   await expectAccessible(page);
   await button(page, 'Continue').click();
@@ -172,7 +169,7 @@ test('a VIP sorts, passes, takes it back and likes back from the tiles', async (
   await tab(page, 'I liked, 1').click();
   await expectTiles(page, /Mutual.*Wren/);
   await tiles(page).click();
-  await expect(page.getByRole('heading', { name: 'Wren, 30' })).toBeVisible();
+  await expect(heading(page, 'Wren, 30')).toBeVisible();
 });
 
 test('a segment pages, and keeps its place while another is shown', async ({

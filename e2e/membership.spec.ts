@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 import { billingApi } from '@td/core/api/billing';
 import { BERLIN } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button } from './support/locators';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name });
 
 const setOutcome = (page: Page, outcome: string) =>
   page.evaluate(`localStorage.setItem('billingOutcome', '${JSON.stringify(outcome)}')`);
@@ -57,7 +56,7 @@ test('a failed or cancelled purchase changes nothing, and a membership can be ca
   await button(page, 'Start VIP').click();
   await button(page, 'Done').click();
   await button(page, 'Cancel membership').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel membership' }).click();
+  await button(page.getByRole('dialog'), 'Cancel membership').click();
   await expect(page.getByText(/^Cancelled\. You keep VIP until/)).toBeVisible();
   await expectAccessible(page);
   expect(await ash.call(billingApi.entitlement)).toMatchObject({ vip: true, plan: 'month' });

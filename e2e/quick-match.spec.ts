@@ -3,9 +3,9 @@ import { discoveryApi } from '@td/core/api/discovery';
 import { likesApi } from '@td/core/api/likes';
 import { kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
+import { button, dialog, heading } from './support/locators';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const card = (page: Page, name: string) =>
   page.getByRole('group', { name: new RegExp(`^${name}, `) });
 
@@ -42,7 +42,7 @@ test('check 2: liking someone who liked you in Quick Match shows the overlay', a
   await expect(card(page, 'Ada')).toBeVisible();
   await drag(page, 170);
 
-  const overlay = page.getByRole('dialog', { name: 'It’s a match' });
+  const overlay = dialog(page, 'It’s a match');
   await expect(overlay).toContainText('You and Ada like each other.');
   await expectAccessible(page);
   for (const [one, other] of [
@@ -57,7 +57,7 @@ test('check 2: liking someone who liked you in Quick Match shows the overlay', a
   await button(page, 'Keep browsing').click();
   await expect(card(page, 'Bo')).toBeVisible();
   await page.keyboard.press('ArrowLeft');
-  await expect(page.getByRole('heading', { name: 'You’ve seen everyone nearby' })).toBeVisible();
+  await expect(heading(page, 'You’ve seen everyone nearby')).toBeVisible();
   await expect.poll(() => swipeOn(me, bo)).toBe('pass');
 });
 
