@@ -72,7 +72,9 @@ function Tab({ name, badge, selected, onPress }: TabProps): ReactNode {
     >
       <View>
         <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} color={ink} />
-        <Badge count={badge} style={styles.badge} />
+        <View style={styles.badge}>
+          <Badge count={badge} />
+        </View>
       </View>
       <Text preset="micro" color={ink} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
@@ -94,7 +96,15 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  badge: { position: 'absolute', top: -space.sm, left: space.md + space.xxs },
+  // Wider than the icon, so that two digits stay on one line.
+  badge: {
+    position: 'absolute',
+    top: -space.sm,
+    left: space.md + space.xxs,
+    width: sizes.target,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
   underline: { width: space.xxl, height: space.xxs },
   hidden: { opacity: 0 },
 });

@@ -7,11 +7,13 @@ import { IconButton } from '../common/IconButton';
 
 interface Props {
   member: Card;
-  /** `bar` is the main button of a row; `lead`, of a column; `wide`, a lesser one of a column. */
-  look: 'bar' | 'lead' | 'wide' | 'icon';
+  /** `bar` is the main button of a row; `wide`, one of a column. */
+  look: 'bar' | 'wide' | 'icon';
+  /** It is the main action. */
+  leads?: boolean;
 }
 
-export function ChatButton({ member, look }: Props): ReactNode {
+export function ChatButton({ member, look, leads = look === 'bar' }: Props): ReactNode {
   const { openChat, isOpening } = useOpenChat();
   const name = t('chat.button.with', { name: member.displayName });
   const onPress = isOpening ? undefined : () => openChat(member);
@@ -20,7 +22,7 @@ export function ChatButton({ member, look }: Props): ReactNode {
     <IconButton icon="chatbubble-outline" label={name} aria-busy={isOpening} onPress={onPress} />
   ) : (
     <Button
-      look={look === 'wide' ? 'secondary' : 'primary'}
+      look={leads ? 'primary' : 'secondary'}
       compact={look === 'bar'}
       icon="chatbubble-outline"
       label={t('chat.button.label')}

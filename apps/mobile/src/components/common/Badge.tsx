@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../../constants/theme';
 import { Text } from './Text';
 
@@ -9,14 +9,13 @@ interface Props {
   count: number;
   /** Past this it shows, say, "99+". */
   max?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A cream count. Shows nothing for zero. */
-export function Badge({ count, max = 99, style }: Props): ReactNode {
+export function Badge({ count, max = 99 }: Props): ReactNode {
   if (count <= 0) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <Text preset="micro" color="onAccent" maxFontSizeMultiplier={MAX_BADGE_SCALE}>
         {count > max ? `${max}+` : count}
       </Text>

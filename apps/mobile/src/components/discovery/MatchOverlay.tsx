@@ -62,8 +62,8 @@ function Match({ member }: { member: Card }): ReactNode {
           </Text>
         </View>
         <View style={styles.group}>
-          {vip && <ChatButton member={member} look="lead" />}
-          <FlirtButton member={member} look="wide" />
+          {vip && <ChatButton member={member} look="wide" leads />}
+          <FlirtButton member={member} look="wide" leads={!vip} />
           {!vip && <ChatButton member={member} look="wide" />}
           <Button look="link" label={t('discovery.match.dismiss')} onPress={dismiss} />
         </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes, space } from '../../constants/theme';
+import { sizes, space, textScale } from '../../constants/theme';
 import { useOwnProfile } from '../../hooks/useMe';
 import { t } from '../../i18n';
 import { placeText } from '../../i18n/filters';
@@ -19,7 +19,13 @@ export function PlaceButton({ onPress }: { onPress: () => void }): ReactNode {
       style={styles.button}
     >
       <Icon name={town ? 'location' : 'navigate'} size="xs" />
-      <Text preset="small" color="cream" numberOfLines={1} style={styles.place}>
+      <Text
+        preset="small"
+        color="cream"
+        numberOfLines={1}
+        maxFontSizeMultiplier={textScale.confined}
+        style={styles.place}
+      >
         {place}
       </Text>
       <Icon name="chevron-down" size="xs" />

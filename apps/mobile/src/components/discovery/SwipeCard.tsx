@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { colors, radius, shadows, space } from '../../constants/theme';
+import { colors, radius, shadows, space, textScale } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useKeys } from '../../hooks/useKeys';
 import { useMember } from '../../hooks/useMember';
@@ -102,11 +102,11 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
         <View style={styles.caption}>
           <Gradient name="photoShade" direction="down" />
           <MemberName member={member} preset="title" />
-          <Text preset="small" color="textSoft">
+          <Text preset="small" color="textSoft" maxFontSizeMultiplier={textScale.confined}>
             {facts}
           </Text>
           {Boolean(opening) && (
-            <Text preset="small" numberOfLines={2}>
+            <Text preset="small" numberOfLines={2} maxFontSizeMultiplier={textScale.confined}>
               {opening}
             </Text>
           )}

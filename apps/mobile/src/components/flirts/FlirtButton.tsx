@@ -18,6 +18,8 @@ interface Props {
   member: Card;
   /** `bar` fits a profile's action bar, and `reply` a flirt that was received. */
   look: 'bar' | 'wide' | 'reply' | 'icon';
+  /** It is the main action of its screen. */
+  leads?: boolean;
 }
 
 interface Standing {
@@ -69,7 +71,7 @@ function faceOf(
 
 /** Opens the flirt sheet, and says what is left or how long the wait is. */
 export function FlirtButton(props: Props): ReactNode {
-  const { member, look } = props;
+  const { member, look, leads } = props;
   const online = useIsOnline();
   const quota = useFlirtQuota().data;
   const againAt = useFlirtAgainAt(member.id);
@@ -84,7 +86,7 @@ export function FlirtButton(props: Props): ReactNode {
   const isTight = look === 'bar' && (!online || againAt !== undefined);
   return (
     <Button
-      look="secondary"
+      look={leads ? 'primary' : 'secondary'}
       compact={look !== 'wide'}
       icon={isTight ? undefined : icon}
       label={label}
