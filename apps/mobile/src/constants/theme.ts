@@ -32,7 +32,7 @@ export const colors = {
   track: 'rgba(255, 255, 255, 0.25)',
   dots: 'rgba(252, 211, 170, 0.05)',
   onPhoto: 'rgba(0, 0, 0, 0.55)',
-  scrim: 'rgba(0, 0, 0, 0.8)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   clear: 'transparent',
 } as const;
 
