@@ -71,7 +71,7 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
     });
 
   // A cut at a paragraph's end would put the ellipsis straight after a full stop.
-  const opening = profile?.about?.split('\n')[0];
+  const opening = profile?.about.split('\n')[0];
   const facts = joinFacts(identityText(member), member.pronouns, bandText(member.distanceBand));
   return (
     <GestureDetector gesture={Gesture.Race(motion.drag, tap)}>
