@@ -35,7 +35,7 @@ function shutOutBy(viewerId: Term<string>): RawBuilder<{ id: string }> {
 }
 
 /** A subquery with the `id` of everyone whom a block or an unmatch, by either side, keeps apart. */
-export function estrangedFrom(viewerId: Term<string>): RawBuilder<{ id: string }> {
+function estrangedFrom(viewerId: Term<string>): RawBuilder<{ id: string }> {
   return sql`(
     select blocked as id from blocks where blocker = ${viewerId} union all ${shutOutBy(viewerId)}
   )`;
