@@ -4,8 +4,8 @@ import { Refusal } from '../../platform/refusal';
 
 /** OWASP's minimum for argon2id, which is the library's default algorithm. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-/** Half of Node's four pool threads, so that files and photos always have the others. */
-const HASHES_AT_ONCE = 2;
+/** One core's worth, some 50 logins a second, so that a rush of them cannot slow browsing. */
+const HASHES_AT_ONCE = 1;
 const LONGEST_WAIT_MS = 10_000;
 
 /** Runs `size` tasks at a time, and refuses one that has waited too long for its turn. */
