@@ -5,7 +5,7 @@ import { chatApi } from '@td/core/api/chat';
 import { likesApi } from '@td/core/api/likes';
 import { profilesApi, type OwnPhoto } from '@td/core/api/profiles';
 import type { Route, RouteRequest } from '@td/core/api/route';
-import { callOverHttp } from '../../../bench/support/http';
+import { callOverHttp, succeed, uploadRequest } from './http';
 import { drawPortrait } from '../src/demo/portraits';
 import { BERLIN, PASSWORD } from './members';
 
@@ -13,11 +13,9 @@ interface Server {
   url: string;
 }
 
-export async function uploadPhoto(server: Server, accessToken: string, bytes?: Buffer) {
-  const body = new FormData();
-  body.set('photo', new Blob([new Uint8Array(bytes ?? (await drawPortrait(1)).full)]), 'me.jpg');
-  const headers = { authorization: `Bearer ${accessToken}` };
-  return fetch(`${server.url}/photos`, { method: 'POST', headers, body });
+export async function addPortrait(server: Server, accessToken: string) {
+  const request = uploadRequest(accessToken, (await drawPortrait(1)).full);
+  return JSON.parse((await succeed(server.url, request)).toString()) as OwnPhoto;
 }
 
 export function remoteMember(id: string, token: string) {
@@ -44,7 +42,7 @@ export async function joinAs(server: Server, displayName: string) {
     body: { displayName, genderIdentity: 'nonbinary', interestedIn: ['nonbinary'] },
   });
   await member.call(server, profilesApi.setLocation, { body: BERLIN });
-  const photo = (await (await uploadPhoto(server, session.accessToken)).json()) as OwnPhoto;
+  const photo = await addPortrait(server, session.accessToken);
   return { ...member, email, photo };
 }
 

@@ -4,7 +4,7 @@ import { accountsApi } from '@td/core/api/accounts';
 import { discoveryApi } from '@td/core/api/discovery';
 import { placesApi } from '@td/core/api/places';
 import { expect, test } from 'vitest';
-import { callOverHttp } from '../../../../bench/support/http';
+import { callOverHttp } from '../../test/http';
 import { newDeployment, scratchFolder, startServer } from '../../test/deployment';
 import { remoteMember } from '../../test/remote';
 

@@ -5,7 +5,7 @@ import { get } from 'node:https';
 import { join } from 'node:path';
 import { accountsApi } from '@td/core/api/accounts';
 import { expect, test } from 'vitest';
-import { exchange, requestFor } from '../../../../bench/support/http';
+import { exchange, requestFor } from '../../test/http';
 import { freePort } from '../../../../tooling/free-port';
 import { newDeployment, scratchFolder, startServer } from '../../test/deployment';
 import { runCommand } from '../../test/process';

@@ -8,7 +8,7 @@ import { freePort } from '../../../../tooling/free-port';
 import { findSeaweed } from '../../../../tooling/programs';
 import { newDeployment, scratchFolder, startServer } from '../../test/deployment';
 import { launch } from '../../test/process';
-import { joinAs, uploadPhoto } from '../../test/remote';
+import { addPortrait, joinAs } from '../../test/remote';
 
 const weed = findSeaweed() ?? '';
 const KEYS = { accessKeyId: 'photos', secretAccessKey: 'a-secret-for-tests' };
@@ -64,7 +64,7 @@ test.runIf(weed)('photos live in an S3 store, and outlast its outage', async () 
   };
   const server = await startServer(env);
   const member = await joinAs(server, 'Robin');
-  expect((await uploadPhoto(server, member.accessToken())).ok).toBe(true);
+  await addPortrait(server, member.accessToken());
   expect(await store.fileCount()).toBe(4);
   expect(readdirSync(env.DATA_DIR)).not.toContain('photos');
 

@@ -2,7 +2,7 @@ import { accountsApi } from '@td/core/api/accounts';
 import { chatApi } from '@td/core/api/chat';
 import { profilesApi } from '@td/core/api/profiles';
 import { expect, onTestFinished, test } from 'vitest';
-import { callOverHttp } from '../../../../bench/support/http';
+import { callOverHttp } from '../../test/http';
 import { startPostgres } from '../../../../tooling/postgres';
 import { newDeployment, startServer } from '../../test/deployment';
 import { joinAsCouple } from '../../test/remote';

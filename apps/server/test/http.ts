@@ -1,7 +1,7 @@
 import { Agent, request as httpRequest, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import type { Route, RouteRequest, RouteResponse } from '@td/core/api/route';
-import { pathOf } from '../../apps/server/test/client';
+import { pathOf } from './client';
 
 // node:http and not fetch, whose own overhead would flatter every ratio.
 const agent = new Agent({ keepAlive: true });
@@ -25,6 +25,13 @@ export async function exchange(
   return { status: response.statusCode ?? 0, body: await buffer(response) };
 }
 
+/** The body of an answer that must be a success. */
+export async function succeed(url: string, request: RawRequest): Promise<Buffer> {
+  const { status, body } = await exchange(url, request);
+  if (status >= 300) throw new Error(`${request.path} answered ${status}: ${body.toString()}`);
+  return body;
+}
+
 export function requestFor<R extends Route>(
   accessToken: string,
   route: R,
@@ -44,8 +51,7 @@ export async function callOverHttp<R extends Route>(
   route: R,
   request?: Partial<RouteRequest<R>>,
 ): Promise<RouteResponse<R>> {
-  const { status, body } = await exchange(url, requestFor(accessToken, route, request));
-  if (status >= 300) throw new Error(`${route.path} answered ${status}: ${body.toString()}`);
+  const body = await succeed(url, requestFor(accessToken, route, request));
   return (
     route.response && body.length > 0 ? JSON.parse(body.toString()) : undefined
   ) as RouteResponse<R>;
