@@ -26,22 +26,22 @@ function noPhoto(): Refusal {
   return invalidField(FIELD, `Send one JPEG or PNG in the multipart field "${FIELD}".`);
 }
 
-async function readFile(request: FastifyRequest): Promise<Buffer> {
+async function readFile(request: FastifyRequest, declaredBytes: number): Promise<Buffer> {
   // The sender may have left while it waited, and the parser would then wait for ever.
   if (request.raw.destroyed) throw noPhoto();
   const limits = { fileSize: PHOTO_LIMITS.bytes + 1, files: 1, fields: 8, fieldSize: 1024 };
   const part = await request.file({ limits, throwFileSizeLimit: false });
   if (part?.fieldname !== FIELD) throw noPhoto();
 
-  const chunks: Buffer[] = [];
+  // Filled as it arrives: joining megabytes at the end would hold up every other request.
+  const file = Buffer.allocUnsafeSlow(declaredBytes);
   let size = 0;
   // The parser's own toBuffer() would read to the end of an oversized file before it refused.
   for await (const chunk of part.file as AsyncIterable<Buffer>) {
-    size += chunk.length;
+    size += chunk.copy(file, size);
     if (size > PHOTO_LIMITS.bytes) throw tooLarge();
-    chunks.push(chunk);
   }
-  return Buffer.concat(chunks, size);
+  return file.subarray(0, size);
 }
 
 /** One upload per member at a time, so that nobody can hold all the memory with slow ones. */
@@ -59,7 +59,7 @@ async function inTurn<Result>(userId: string, work: () => Promise<Result>): Prom
 export async function receivePhoto(userId: string, request: FastifyRequest): Promise<PhotoFiles> {
   const declaredBytes = Number(request.headers['content-length']) || MAX_REQUEST_BYTES;
   const receive = async (): Promise<PhotoFiles> => {
-    const bytes = await readFile(request).catch((error: unknown) => {
+    const bytes = await readFile(request, declaredBytes).catch((error: unknown) => {
       throw error instanceof Refusal ? error : noPhoto();
     });
     return processPhoto(bytes);
