@@ -5,6 +5,8 @@ const SERVER_TESTS = ['apps/server/**/*.test.ts'];
 const POSTGRES_ONLY = '**/*.postgres.test.ts';
 /** These run the built command as a process, on both databases. */
 const COMMAND_TESTS = 'apps/server/src/cli/*.test.ts';
+/** These use no database of the project's, so one run is enough. */
+const NO_DATABASE = '**/{embedded,s3-store,processing,settings}.test.ts';
 const SEEDED = ['tooling/seed-properties.ts'];
 
 const PATIENT = { testTimeout: 120_000, hookTimeout: 120_000 };
@@ -20,7 +22,14 @@ export default defineConfig({
     projects: [
       { test: { name: 'core', include: ['packages/**/*.test.ts'], setupFiles: SEEDED } },
       { test: { ...server, name: 'embedded', exclude: [COMMAND_TESTS, POSTGRES_ONLY] } },
-      { test: { ...server, ...WITH_POSTGRES, name: 'postgres', exclude: [COMMAND_TESTS] } },
+      {
+        test: {
+          ...server,
+          ...WITH_POSTGRES,
+          name: 'postgres',
+          exclude: [COMMAND_TESTS, NO_DATABASE],
+        },
+      },
       { test: { ...PATIENT, ...WITH_POSTGRES, name: 'commands', include: [COMMAND_TESTS] } },
     ],
   },

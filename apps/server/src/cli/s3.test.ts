@@ -22,7 +22,7 @@ async function startSeaweed() {
     JSON.stringify({ identities: [{ name: 'td', credentials, actions: ['Admin'] }] }),
   );
 
-  const port = await freePort();
+  const [port, masterPort] = [await freePort(), await freePort()];
   const flags = [
     `-dir=${folder}`,
     '-ip=127.0.0.1',
@@ -30,10 +30,12 @@ async function startSeaweed() {
     `-s3.config=${config}`,
     `-s3.port=${port}`,
   ];
-  for (const name of ['master.port', 'volume.port', 'filer.port']) {
+  for (const name of ['volume.port', 'filer.port']) {
     flags.push(`-${name}=${await freePort()}`, `-${name}.grpc=${await freePort()}`);
   }
   flags.push(
+    `-master.port=${masterPort}`,
+    `-master.port.grpc=${await freePort()}`,
     `-s3.port.grpc=${await freePort()}`,
     '-s3.port.iceberg=0',
     '-master.electionTimeout=1s',
@@ -45,9 +47,9 @@ async function startSeaweed() {
   const endpoint = `http://127.0.0.1:${port}`;
   const bucket = new AwsClient({ ...KEYS, service: 's3', region: 'us-east-1' });
   expect((await bucket.fetch(`${endpoint}/photos`, { method: 'PUT' })).ok).toBe(true);
-  // The first write waits some ten seconds for the store to make its volumes.
-  await bucket.fetch(`${endpoint}/photos/first`, { method: 'PUT', body: Buffer.alloc(100_000) });
-  await bucket.fetch(`${endpoint}/photos/first`, { method: 'DELETE' });
+  // Left to make its volumes on demand, a new store holds writes up for some ten seconds.
+  const grow = `http://127.0.0.1:${masterPort}/vol/grow?collection=photos&count=7`;
+  await expect.poll(async () => (await fetch(grow)).ok, { timeout: 60_000 }).toBe(true);
   const fileCount = async () =>
     (await (await bucket.fetch(`${endpoint}/photos`)).text()).split('<Key>').length - 1;
   return { pid: store.pid, endpoint, fileCount };
