@@ -5,6 +5,7 @@ import { likesApi } from '@td/core/api/likes';
 import { profilesApi } from '@td/core/api/profiles';
 import { sessionsApi } from '@td/core/api/sessions';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { BackHandler, Platform } from 'react-native';
 import { aConversation } from '../test/chat';
 import { notifications } from '../test/notifications';
@@ -134,4 +135,14 @@ test('going back from a step of signing in keeps what was typed', async () => {
 
   expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
+});
+
+test('iOS blurs the app in its switcher, and no platform loses screenshots', async () => {
+  const blur = jest.mocked(enableAppSwitcherProtectionAsync).mockClear();
+
+  await startAs(anAccount());
+  await screen.findByRole('tab', { name: 'Matches' });
+
+  expect(blur.mock.calls).toEqual(Platform.OS === 'ios' ? [[1]] : []);
+  expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
 });

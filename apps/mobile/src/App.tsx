@@ -8,12 +8,14 @@ import { ErrorBoundary } from './components/common/ErrorBoundary';
 import { colors } from './constants/theme';
 import { Navigation } from './navigation/Navigation';
 import { SessionGate } from './navigation/SessionGate';
+import { blurInAppSwitcher } from './services/appSwitcher';
 import { watchConnectionAndFocus } from './services/network';
 import { queryClient } from './services/queryClient';
 import { restoreSession } from './store/session';
 
 export function App(): ReactNode {
   useEffect(() => {
+    blurInAppSwitcher();
     watchConnectionAndFocus();
     void restoreSession();
   }, []);

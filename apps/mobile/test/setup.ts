@@ -25,6 +25,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => jest.requireActual('./notifications').notifications);
 // The real icons load their font, and render again, after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import type { LayerProps } from './Layer';
 
@@ -10,11 +10,27 @@ export function Layer({ onClose, children }: LayerProps): ReactNode {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
+  // The app switcher's blur covers only the window's first view, and an overlay lies above that.
+  const [concealed, setConcealed] = useState(
+    AppState.currentState === 'inactive' || AppState.currentState === 'background',
+  );
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setConcealed(state !== 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <View onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, concealed && styles.concealed]}
+      >
         {children}
       </View>
     </FullWindowOverlay>
   );
 }
+
+const styles = StyleSheet.create({ concealed: { opacity: 0 } });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import { renderApp } from '../../../test/render';
 import { confirm } from '../../store/dialog';
 import { showToast } from '../../store/toast';
@@ -38,3 +39,18 @@ test('a toast shows once while a sheet is open, and its action dismisses it', as
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('A new match')).toBeNull();
 });
+
+if (Platform.OS === 'ios') {
+  test('a sheet, which the blur cannot reach, is hidden in the app switcher', async () => {
+    const { mock } = jest.mocked(AppState.addEventListener).mockClear();
+    const become = (state) => act(() => mock.calls.forEach(([, listener]) => listener(state)));
+    await renderApp(openSheet);
+    const content = screen.getByText('Age');
+
+    become('inactive');
+    expect(content).not.toBeVisible();
+
+    become('active');
+    expect(content).toBeVisible();
+  });
+}
