@@ -9,7 +9,8 @@ import { isFailure } from '../services/api/failure';
 import { useSwipes } from '../store/swipes';
 import { showFailure } from '../store/toast';
 import { useDebounced } from './useDebounced';
-import { setMe, useMe, useOwnProfile, useUpdateProfile } from './useMe';
+import { useOwnProfile, useUpdateProfile } from './useMe';
+import { SAVE_FILTERS_KEY } from './useUnsavedFilters';
 
 const COUNT_DELAY_MS = 150;
 
@@ -43,16 +44,11 @@ export function useSearch(): { query: FilterQuery; key: string } {
 
 /** Applies filters at once, and puts the old ones back if the server does not keep them. */
 export function useSaveFilters(): (changes: Partial<FilterSettings>) => void {
-  const me = useMe();
-  const profile = useOwnProfile();
-  const { mutateAsync } = useUpdateProfile();
+  const { mutateAsync } = useUpdateProfile(SAVE_FILTERS_KEY);
 
   return (changes) => {
-    setMe({ ...me, profile: { ...profile, ...changes } });
     mutateAsync(changes).catch((error: unknown) => {
-      if (isFailure(error, 'unauthorized')) return;
-      setMe(me);
-      showFailure(error);
+      if (!isFailure(error, 'unauthorized')) showFailure(error);
     });
   };
 }

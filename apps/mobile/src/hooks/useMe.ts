@@ -47,9 +47,11 @@ export function setMe(me: Me): void {
   queryClient.setQueryData([ME_KEY], me);
 }
 
-export function useUpdateProfile(): UseMutationResult<Me, Error, ProfileChanges> {
+export function useUpdateProfile(
+  mutationKey = [ME_KEY],
+): UseMutationResult<Me, Error, ProfileChanges> {
   return useMutation({
-    mutationKey: [ME_KEY],
+    mutationKey,
     scope: { id: ME_KEY },
     mutationFn: (body: ProfileChanges) => call(profilesApi.update, { body }),
     onSuccess: setMe,

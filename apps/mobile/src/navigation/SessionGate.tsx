@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ErrorState } from '../components/common/ErrorState';
 import { colors } from '../constants/theme';
 import { MeContext, useMeQuery } from '../hooks/useMe';
+import { useUnsavedFilters } from '../hooks/useUnsavedFilters';
 import { t } from '../i18n';
 import { useSession } from '../store/session';
 
@@ -14,7 +15,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactNode {
 }
 
 function AccountGate({ children }: { children: ReactNode }): ReactNode {
-  const { data: me, error, isFetching, refetch } = useMeQuery();
+  const { data, error, isFetching, refetch } = useMeQuery();
+  const me = useUnsavedFilters(data);
   if (me) return <MeContext value={me}>{children}</MeContext>;
   if (!isFetching) return <ErrorState error={error} onRetry={refetch} />;
   return (

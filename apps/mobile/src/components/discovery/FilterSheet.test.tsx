@@ -3,7 +3,8 @@ import { profilesApi } from '@td/core/api/profiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { anAccount } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render';
-import { NO_ANSWER, server } from '../../../test/server';
+import { later, NO_ANSWER, server } from '../../../test/server';
+import { queryClient } from '../../services/queryClient';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 
@@ -92,4 +93,39 @@ test('a filter that could not be removed comes back, with a message', async () =
 
   expect(await screen.findByText(/can’t reach the server/)).toBeOnTheScreen();
   expect(await screen.findByText('10 km')).toBeOnTheScreen();
+});
+
+describe('two filters removed before the first is saved', () => {
+  const me = anAccount({}, { filterAgeMin: 40, filterDistanceKm: 10 });
+  const removable = () => screen.queryAllByRole('button', { name: /^Remove filter/ });
+
+  async function removeBoth() {
+    const answers = [later(), later()];
+    const waiting = [...answers];
+    const saves = server.on(profilesApi.update, () => waiting.shift());
+    await renderApp(<FilterChips onOpen={jest.fn()} />, { me });
+    for (const left of [1, 0]) {
+      fireEvent.press(removable()[0]);
+      await waitFor(() => expect(removable()).toHaveLength(left));
+    }
+    return { answers, saves };
+  }
+
+  test('stay removed while the second is on its way', async () => {
+    const { answers, saves } = await removeBoth();
+
+    answers[0].resolve({ ...me, profile: { ...me.profile, filterAgeMin: 18 } });
+    await waitFor(() => expect(saves).toHaveBeenCalledTimes(2));
+
+    await expect(screen.findByText('10 km', {}, { timeout: 200 })).rejects.toThrow();
+  });
+
+  test('both come back when neither is saved', async () => {
+    const { answers } = await removeBoth();
+
+    for (const answer of answers) answer.resolve(NO_ANSWER);
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+    await waitFor(() => expect(removable()).toHaveLength(2));
+  });
 });
