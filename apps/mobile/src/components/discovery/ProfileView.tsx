@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MemberProfile } from '@td/core/api/discovery';
 import type { Card } from '@td/core/api/shapes';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, space } from '../../constants/theme';
@@ -12,16 +12,16 @@ import { bandPhrase, identityText, joinFacts } from '../../i18n/members';
 import { useSwipes } from '../../store/swipes';
 import { Button } from '../common/Button';
 import { Gradient } from '../common/Gradient';
-import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { FlirtedNote } from '../flirts/FlirtedNote';
 import { MemberName } from '../members/MemberName';
-import { MemberMenu } from '../safety/MemberMenu';
 import { PhotoPager } from './PhotoPager';
 import { ProfileActions } from './ProfileActions';
+import { PROFILE_BAR_HEIGHT, ProfileBar } from './ProfileBar';
 import { ProfileDetails } from './ProfileDetails';
 
 const HERO_SHARE = 0.62;
+const SHADE_ABOVE_NAME = 2 * space.xxl;
 
 interface Props {
   member: Card;
@@ -39,18 +39,27 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
   const decision =
     useSwipes(({ decisions }) => decisions[member.id]) ?? profile?.relation.swipe ?? null;
   const matched = profile?.relation.matched ?? false;
-  const goBack = (): void => navigation.goBack();
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const [pastPhoto, setPastPhoto] = useState(false);
+  const heroHeight = height * HERO_SHARE;
+  const nameTop = Math.max(heroHeight - captionHeight, 0) + SHADE_ABOVE_NAME;
 
   return (
     <>
-      <View style={[styles.topBar, { top: insets.top + space.xl }]}>
-        <IconButton look="onPhoto" icon="chevron-back" label={t('common.back')} onPress={goBack} />
-        <MemberMenu look="onPhoto" member={member} matched={matched} onGone={goBack} />
-      </View>
-      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}>
-        <View style={[styles.hero, { minHeight: height * HERO_SHARE }]}>
+      <ProfileBar member={member} matched={matched} solid={pastPhoto} />
+      <ScrollView
+        contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setPastPhoto(nativeEvent.contentOffset.y + insets.top + PROFILE_BAR_HEIGHT > nameTop)
+        }
+      >
+        <View style={[styles.hero, { minHeight: heroHeight }]}>
           <PhotoPager member={member} photos={profile?.photos} />
-          <View style={styles.caption}>
+          <View
+            style={styles.caption}
+            onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
+          >
             <Gradient name="intoPage" direction="down" />
             <MemberName member={member} preset="title" role="heading" />
             <Text preset="small" color="textSoft">
@@ -75,7 +84,7 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
               disabled={!online}
               onPress={() => {
                 void swipe(member, 'pass');
-                goBack();
+                navigation.goBack();
               }}
             />
           )}
@@ -86,20 +95,11 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  topBar: {
-    position: 'absolute',
-    left: sizes.gutter,
-    right: sizes.gutter,
-    zIndex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   hero: { justifyContent: 'flex-end' },
   caption: {
     gap: space.xs,
     paddingHorizontal: sizes.gutter,
-    paddingTop: 2 * space.xxl,
+    paddingTop: SHADE_ABOVE_NAME,
     paddingBottom: space.xxl + space.md,
     pointerEvents: 'none',
   },

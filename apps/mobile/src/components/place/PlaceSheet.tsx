@@ -1,7 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { colors } from '../../constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useOwnProfile } from '../../hooks/useMe';
 import { SAVE_PLACE_KEY, useFindPosition, useSavePlace, type Place } from '../../hooks/usePlace';
@@ -28,28 +28,29 @@ function PlaceChoices({ onSaved }: { onSaved: () => void }): ReactNode {
   }
 
   return (
-    <>
-      <PositionChoice
-        selected={town === null}
-        finding={find.isPending}
-        onPress={() => find.mutate(undefined, { onSuccess: choose })}
-      />
-      <InlineError message={save.error ? failureText(save.error) : find.error?.message} />
-      {find.isError && permission.blocked && (
-        <Button
-          compact
-          look="secondary"
-          label={t('profile.place.openSettings')}
-          onPress={permission.allow}
+    <TownSearch onChoose={choose} error={save.error ? failureText(save.error) : undefined}>
+      <View style={styles.choices}>
+        <PositionChoice
+          selected={town === null}
+          finding={find.isPending}
+          onPress={() => find.mutate(undefined, { onSuccess: choose })}
         />
-      )}
-      {town && (
-        <Text preset="small" color="cream">
-          {t('profile.place.current', { town: town.name, region: regionText(town) })}
-        </Text>
-      )}
-      <TownSearch onChoose={choose} />
-    </>
+        <InlineError message={find.error?.message} />
+        {find.isError && permission.blocked && (
+          <Button
+            compact
+            look="secondary"
+            label={t('profile.place.openSettings')}
+            onPress={permission.allow}
+          />
+        )}
+        {town && (
+          <Text preset="small" color="cream">
+            {t('profile.place.current', { town: town.name, region: regionText(town) })}
+          </Text>
+        )}
+      </View>
+    </TownSearch>
   );
 }
 
@@ -73,3 +74,5 @@ export function PlaceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ choices: { gap: space.lg, paddingTop: space.sm } });

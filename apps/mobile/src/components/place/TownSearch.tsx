@@ -16,6 +16,10 @@ import { Touchable } from '../common/Touchable';
 interface Props {
   onChoose: (town: Town) => void;
   autoFocus?: boolean;
+  /** Above the suggestions, where the keyboard cannot hide it. */
+  error?: string;
+  /** Other choices, which give way to the suggestions. */
+  children?: ReactNode;
 }
 
 function Note({ children }: { children: string }): ReactNode {
@@ -26,7 +30,7 @@ function Note({ children }: { children: string }): ReactNode {
   );
 }
 
-export function TownSearch({ onChoose, autoFocus }: Props): ReactNode {
+export function TownSearch({ onChoose, autoFocus, error, children }: Props): ReactNode {
   const [text, setText] = useState('');
   const suggestions = useTownSuggestions(text);
   const towns = suggestions.data;
@@ -54,7 +58,13 @@ export function TownSearch({ onChoose, autoFocus }: Props): ReactNode {
         />
       );
     }
-    if (!towns) return <Note>{t('profile.place.privacy')}</Note>;
+    if (!towns)
+      return (
+        <>
+          {children}
+          <Note>{t('profile.place.privacy')}</Note>
+        </>
+      );
     if (towns.length === 0) return <Note>{t('profile.place.noTown')}</Note>;
     return towns.map((town) => (
       <Touchable
@@ -89,6 +99,7 @@ export function TownSearch({ onChoose, autoFocus }: Props): ReactNode {
         autoCapitalize="words"
         returnKeyType="search"
       />
+      <InlineError message={error} />
       <View role="group" aria-label={t('profile.place.suggestions')} style={styles.results}>
         {results()}
       </View>

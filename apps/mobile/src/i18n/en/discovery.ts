@@ -27,7 +27,7 @@ export const discovery = {
     remove: 'Remove filter: {{filter}}',
     change: 'Change filter: {{filter}}',
     show: 'Show members',
-    showCount_zero: 'Save, with nobody to show yet',
+    showCount_zero: 'Save (no members yet)',
     showCount_one: 'Show 1 member',
     showCount_other: 'Show {{count}} members',
     showMany: 'Show {{count}}+ members',

@@ -14,6 +14,9 @@ import { useNearbyMembers } from '../../hooks/useNearbyMembers';
 import { whenEmpty } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 
+/** So few that the offer at the end of the list can be in view without scrolling. */
+const SHORT_LIST = 6;
+
 export function MatchesScreen(): ReactNode {
   const navigation = useNavigation();
   const members = useNearbyMembers();
@@ -24,8 +27,8 @@ export function MatchesScreen(): ReactNode {
     label: t('discovery.quickMatch'),
     onPress: () => navigation.navigate('QuickMatch'),
   } as const;
-  // Floating, it would cover the buttons of an empty or failed list on a small phone.
-  const floats = members.items.length > 0 || whenEmpty(members).state === 'loading';
+  // Floating, it would cover the buttons of a short, empty or failed list.
+  const floats = members.items.length > SHORT_LIST || whenEmpty(members).state === 'loading';
 
   return (
     <Screen

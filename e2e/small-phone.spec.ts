@@ -1,0 +1,65 @@
+import { kmAway } from '../apps/server/test/members';
+import { button, field, heading, tile } from './support/locators';
+import { expect, test } from './support/test';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const ABOVE_KEYBOARD = { width: 320, height: 315 };
+
+test.use({ viewport: SMALL_PHONE });
+
+test('nothing floats over Widen at the end of a short list', async ({ server, page, signIn }) => {
+  const me = await server.addMember();
+  await server.addMember({ displayName: 'Ada' });
+  await server.addMember({ displayName: 'Bo', at: kmAway(90) });
+  await signIn(me, 'matches');
+
+  const widen = await button(page, 'Widen to 100 km').boundingBox();
+  const quickMatch = await button(page, 'Quick Match').boundingBox();
+
+  expect(quickMatch.y + quickMatch.height).toBeLessThan(widen.y);
+});
+
+test('towns are suggested above the keyboard, and the position is a press away', async ({
+  server,
+  page,
+  context,
+  signIn,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 52.52, longitude: 13.4 });
+  await signIn(await server.addMember(), 'matches');
+  await button(page, /Change place$/).click();
+  await page.setViewportSize(ABOVE_KEYBOARD);
+
+  await field(page, 'Town or city').fill('portland');
+  await expect(button(page, /^Portland, /).nth(1)).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(button(page, /^Portland, /).first()).toBeFocused();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.setViewportSize(SMALL_PHONE);
+  await button(page, 'Near Portland. Change place').click();
+  await page.getByRole('radio', { name: /Use my position/ }).click();
+  await expect(button(page, 'Near you. Change place')).toBeVisible();
+});
+
+test('a profile’s text scrolls under a bar that keeps the name', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  await server.addMember({ displayName: 'Ada', about: 'A line about me.\n'.repeat(20).trim() });
+  await signIn(me, 'matches');
+  await tile(page, 'Ada').click();
+  const bar = button(page, 'Back').locator('../..');
+  await expect(bar).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+
+  await button(page, 'Pass').scrollIntoViewIfNeeded();
+
+  await expect(heading(page, 'Ada, 30')).not.toBeInViewport();
+  await expect(bar).toHaveCSS('background-color', 'rgb(0, 0, 0)');
+  await expect(bar).toContainText('Ada, 30');
+});
