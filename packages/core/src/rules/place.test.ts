@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { bandOf, cellOf, coordinatesOf, distanceKm } from './place';
+import { bandOf, cellOf, coordinatesOf, distanceKm, leastDistanceKm, type Cell } from './place';
 
 const cell = fc.record({
   latCell: fc.integer({ min: -9000, max: 9000 }),
@@ -33,6 +33,27 @@ it('measures the same both ways, and never shorter by a detour', () => {
       expect(distanceKm(a, b)).toBeLessThan(distanceKm(a, via) + distanceKm(via, b) + 0.001);
     }),
   );
+});
+
+it('never puts a box farther away than a cell in it, nor a box of one cell nearer', () => {
+  const boxAround = (...cells: Cell[]) => ({
+    south: Math.min(...cells.map(({ latCell }) => latCell)),
+    north: Math.max(...cells.map(({ latCell }) => latCell)),
+    west: Math.min(...cells.map(({ lngCell }) => lngCell)),
+    east: Math.max(...cells.map(({ lngCell }) => lngCell)),
+  });
+  fc.assert(
+    fc.property(cell, cell, fc.array(cell, { maxLength: 2 }), (from, to, others) => {
+      const km = distanceKm(from, to);
+      expect(leastDistanceKm(from, boxAround(to, ...others))).toBeLessThan(km + 0.001);
+      expect(leastDistanceKm(from, boxAround(to))).toBeCloseTo(km, 2);
+    }),
+  );
+});
+
+it('measures to a box that reaches a pole', () => {
+  const box = { south: 8900, north: 9000, west: 0, east: 100 };
+  expect(leastDistanceKm({ latCell: 8990, lngCell: 9000 }, box)).toBe(0);
 });
 
 it.each([

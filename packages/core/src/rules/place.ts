@@ -25,15 +25,34 @@ export function coordinatesOf({ latCell, lngCell }: Cell): Coordinates {
 
 export const RADIANS_PER_CELL = Math.PI / 180 / CELLS_PER_DEGREE;
 
-/** Haversine distance. */
+const FULL_TURN = 360 * CELLS_PER_DEGREE;
+
+const haversine = (cells: number): number => Math.sin((cells * RADIANS_PER_CELL) / 2) ** 2;
+const cosine = (cells: number): number => Math.cos(cells * RADIANS_PER_CELL);
+
+function haversineKm(latGap: number, lngGap: number, fromLat: number, toLat: number): number {
+  const arc = haversine(latGap) + cosine(fromLat) * cosine(toLat) * haversine(lngGap);
+  // Rounding can carry it just below 0 at a pole, and just past 1 at the antipode.
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, Math.max(0, arc))));
+}
+
 export function distanceKm(from: Cell, to: Cell): number {
-  const haversine = (cells: number): number => Math.sin((cells * RADIANS_PER_CELL) / 2) ** 2;
-  const arc =
-    haversine(to.latCell - from.latCell) +
-    Math.cos(from.latCell * RADIANS_PER_CELL) *
-      Math.cos(to.latCell * RADIANS_PER_CELL) *
-      haversine(to.lngCell - from.lngCell);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, arc)));
+  const { latCell, lngCell } = from;
+  return haversineKm(to.latCell - latCell, to.lngCell - lngCell, latCell, to.latCell);
+}
+
+/** The edges of a rectangle of cells that does not cross longitude 180. */
+export type CellBox = Record<'south' | 'north' | 'west' | 'east', number>;
+
+/** No cell of the box is nearer than this, since each term of the distance is taken at its least. */
+export function leastDistanceKm(from: Cell, { south, north, west, east }: CellBox): number {
+  const { latCell, lngCell } = from;
+  const latGap = Math.max(south - latCell, latCell - north, 0);
+  const lngGap = Math.min(
+    Math.max(west - lngCell, lngCell - east, 0),
+    FULL_TURN - Math.max(east - lngCell, lngCell - west),
+  );
+  return haversineKm(latGap, lngGap, latCell, Math.max(north, -south));
 }
 
 export const DISTANCE_BANDS = ['<1', '5', '10', '25', '50', '100', '100+'] as const;
