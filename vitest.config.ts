@@ -6,7 +6,7 @@ const POSTGRES_ONLY = '**/*.postgres.test.ts';
 /** These run the built command as a process, on both databases. */
 const COMMAND_TESTS = 'apps/server/src/cli/*.test.ts';
 /** These use no database of the project's, so one run is enough. */
-const NO_DATABASE = '**/{embedded,s3-store,processing,settings}.test.ts';
+const NO_DATABASE = '**/{embedded,s3-store,processing,settings,keys,tree}.test.ts';
 const SEEDED = ['tooling/seed-properties.ts'];
 
 const PATIENT = { testTimeout: 120_000, hookTimeout: 120_000 };

@@ -18,12 +18,12 @@ import { safetyRoutes } from './features/safety/routes';
 import { authenticate } from './features/sessions/callers';
 import { sessionRoutes } from './features/sessions/routes';
 import { healthRoutes } from './platform/http/health';
-import { createRouter } from './platform/http/router';
+import { createRouter, type Router } from './platform/http/router';
 import { createHttpServer } from './platform/http/server';
 import { serveWebApp } from './platform/http/web-app';
 import type { Platform } from './platform/platform';
 
-const FEATURES = [
+const FEATURES: ((route: Router, platform: Platform) => Promise<void> | void)[] = [
   healthRoutes,
   sessionRoutes,
   accountRoutes,
@@ -49,7 +49,7 @@ export async function buildApp(platform: Platform, webRoot?: string): Promise<Fa
   await serveSocket(server, platform);
 
   const route = createRouter(server, platform.clock, (token) => authenticate(platform, token));
-  for (const addRoutes of FEATURES) addRoutes(route, platform);
+  for (const addRoutes of FEATURES) await addRoutes(route, platform);
 
   if (webRoot) await serveWebApp(server, webRoot);
   return server;

@@ -7,11 +7,11 @@ import { migrate } from '../src/platform/database/migrate';
 import { openPostgres } from '../src/platform/database/postgres';
 
 /** A new, migrated database: in the cluster if there is one, else embedded in memory. */
-export async function openTestDatabase(clusterUrl?: string) {
+export async function openTestDatabase(clusterUrl?: string, migration?: string) {
   const db = clusterUrl
     ? openPostgres(await createDatabase(clusterUrl), pino({ level: 'silent' }))
     : await openEmbedded();
-  await migrate(db);
+  await migrate(db, migration);
   return db;
 }
 

@@ -30,7 +30,8 @@ async function* entriesOf(
   onMissingFile: () => void,
 ): AsyncGenerator<Entry> {
   yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(about)) };
-  for (const table of await tablesInOrder(trx)) {
+  for (const { name: table, isLasting } of await tablesInOrder(trx)) {
+    if (!isLasting) continue;
     let chunk = 0;
     for await (const json of readTable(trx, table)) {
       yield { name: `tables/${table}/${chunk++}.json`, bytes: Buffer.from(json) };
@@ -86,7 +87,7 @@ async function load(trx: Database, { files }: Storage, path: string): Promise<vo
   if (await trx.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
     throw new SetupError('This database has accounts already. Restore into an empty one.');
   }
-  await replaceTables(trx, await tablesInOrder(trx), async () => {
+  await replaceTables(trx, async () => {
     for await (const { name, bytes } of readArchive(path)) {
       const table = TABLE_ENTRY.exec(name)?.[1];
       if (table) await insertRows(trx, table, bytes.toString());

@@ -7,6 +7,8 @@ const CHECK_INTERVAL_MS = 30_000;
 /** Periodic work. A job must be safe to repeat: after a crash it starts again from the top. */
 export interface Jobs {
   every: (intervalMs: number, name: string, run: () => Promise<unknown>) => void;
+  /** For work on this process's own memory: runs at every check, on every server. */
+  onEachServer: (name: string, run: () => Promise<unknown>) => void;
   /** Runs each job whose time has come, unless another server has claimed this turn. */
   runDue: () => Promise<void>;
   /** Keeps running due jobs, and returns the function that stops doing so. */
@@ -14,7 +16,7 @@ export interface Jobs {
 }
 
 export function createJobs(db: Database, clock: Clock, log: Logger): Jobs {
-  const jobs = new Map<string, { intervalMs: number; run: () => Promise<unknown> }>();
+  const jobs = new Map<string, { intervalMs?: number; run: () => Promise<unknown> }>();
 
   // The row's lock lets exactly one server move the next turn forward.
   async function claimTurn(name: string, intervalMs: number): Promise<boolean> {
@@ -43,7 +45,7 @@ export function createJobs(db: Database, clock: Clock, log: Logger): Jobs {
   async function runDue(): Promise<void> {
     for (const [name, { intervalMs, run }] of jobs) {
       try {
-        if (await claimTurn(name, intervalMs)) await run();
+        if (intervalMs === undefined || (await claimTurn(name, intervalMs))) await run();
       } catch (error) {
         log.error({ err: error, job: name }, 'job failed');
       }
@@ -52,6 +54,7 @@ export function createJobs(db: Database, clock: Clock, log: Logger): Jobs {
 
   return {
     every: (intervalMs, name, run) => jobs.set(name, { intervalMs, run }),
+    onEachServer: (name, run) => jobs.set(name, { run }),
     runDue,
     start() {
       let running = runDue();

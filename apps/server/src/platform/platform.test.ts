@@ -75,6 +75,14 @@ test('a job runs once a turn, on one of several servers', async () => {
   expect(runs).toBe(2);
 });
 
+test("a job on a server's own memory runs on every server, at every check", async () => {
+  let runs = 0;
+  const servers = [1, 2, 3].map(() => createJobs(server.db, server.clock, server.log));
+  for (const jobs of servers) jobs.onEachServer('count', async () => runs++);
+  for (const jobs of [...servers, ...servers]) await jobs.runDue();
+  expect(runs).toBe(6);
+});
+
 test('a logged error keeps its kind and place, and not its words', () => {
   let logged = '';
   const destination = new Writable({

@@ -4,12 +4,17 @@ import type { TestServer } from '../server';
 
 /** They count attempts, so a refusal rightly changes them. They hold no member's data. */
 const TALLIES = ['rate_limits', 'mailed_codes'];
+/** Never put back: without it, the server reads again the members who were. */
+const MEMBER_LOG = ['member_log', 'member_changes'];
 
 /** Remembers every row and file, to tell what a request changed and to take it back. */
 export async function saveState({ db, storedFiles }: TestServer) {
-  const selects = (await tableNames(db)).map(
-    (name) => `select '${name}' as name, json_agg(t order by t::text)::text as rows from ${name} t`,
-  );
+  const selects = (await tableNames(db))
+    .filter((name) => !MEMBER_LOG.includes(name))
+    .map(
+      (name) =>
+        `select '${name}' as name, json_agg(t order by t::text)::text as rows from ${name} t`,
+    );
   const dump = async () =>
     (await sql.raw<{ name: string; rows: string | null }>(selects.join(' union all ')).execute(db))
       .rows;
@@ -31,7 +36,9 @@ export async function saveState({ db, storedFiles }: TestServer) {
         insert into ${name} select * from json_populate_recordset(null::${name}, '${rows}');`;
     });
     await sql
-      .raw(`set local session_replication_role = replica; ${refills.join('')} select`)
+      .raw(
+        `set local session_replication_role = replica; ${refills.join('')} delete from member_log`,
+      )
       .execute(db);
     mark = await readMark();
     return changed.map(({ name }) => name);

@@ -1,17 +1,16 @@
-import type { FilterQuery, MemberCount } from '@td/core/api/discovery';
+import type { FilterQuery } from '@td/core/api/discovery';
 import { id, type Card, type Page } from '@td/core/api/shapes';
-import { AGE_FILTER, COUNT_CAP, savedFilters, type Filters } from '@td/core/rules/filters';
+import { AGE_FILTER, savedFilters, type Filters } from '@td/core/rules/filters';
 import { z } from 'zod';
 import type { Member } from '../../platform/http/caller';
 import { openPager } from '../../platform/paging';
 import type { Parts } from '../../platform/platform';
 import { invalidField } from '../../platform/refusal';
 import { toCard } from '../members/cards';
-import { searchFor, type Searcher } from './search';
-import { countUnswiped, findPage } from './search-queries';
-import type { List } from './search-terms';
+import type { Mirror } from './mirror/mirror';
+import { lookAround, type List, type Searcher } from './nearby';
 
-type ListParts = Parts<'db' | 'clock' | 'secrets'>;
+type ListParts = Parts<'clock' | 'secrets'> & { mirror: Mirror };
 
 const rank = z.object({ km: z.int(), completeness: z.int(), memberId: id });
 
@@ -24,7 +23,7 @@ export function filtersOf(viewer: Member, query: FilterQuery): Filters {
 }
 
 async function listNearest(
-  { db, clock, secrets }: ListParts,
+  { mirror, clock, secrets }: ListParts,
   viewer: Searcher,
   list: List,
   filters: Filters,
@@ -34,8 +33,9 @@ async function listNearest(
   // The order depends on where the viewer is, so a cursor from another place is refused.
   const order = `${list}:${viewer.latCell}:${viewer.lngCell}`;
   const pager = openPager(secrets, rank, { viewerId: viewer.id, list: order, cursor });
+  const nearby = await lookAround(mirror, viewer, list, now);
   return pager.page(
-    await findPage(db, list, searchFor(viewer, filters, now), pager.after),
+    nearby.page(filters, pager.after),
     (row) => toCard(row, viewer, now),
     ({ km, completeness, memberId }) => ({ km, completeness, memberId }),
   );
@@ -63,13 +63,4 @@ export function listOnline(
     identities: viewer.interestedIn,
   };
   return listNearest(parts, viewer, 'online', filters, cursor);
-}
-
-export async function countMembers(
-  { db, clock }: Parts<'db' | 'clock'>,
-  viewer: Searcher,
-  filters: Filters,
-): Promise<MemberCount> {
-  const count = await countUnswiped(db, searchFor(viewer, filters, clock.now()), COUNT_CAP + 1);
-  return { count: Math.min(count, COUNT_CAP), capped: count > COUNT_CAP };
 }

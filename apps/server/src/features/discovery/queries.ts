@@ -25,8 +25,3 @@ export function findApprovedPhotos(db: Database, memberId: string): Promise<{ ke
     .orderBy('position')
     .execute();
 }
-
-/** Keeps the index small. Searches check the time themselves, so this may run late. */
-export async function sweepOffline(db: Database, onlineSince: Date): Promise<void> {
-  await db.deleteFrom('onlineMembers').where('lastActiveAt', '<', onlineSince).execute();
-}

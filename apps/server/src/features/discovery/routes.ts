@@ -1,34 +1,41 @@
 import { discoveryApi } from '@td/core/api/discovery';
-import { onlineSince } from '@td/core/rules/presence';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Router } from '../../platform/http/router';
 import type { Parts } from '../../platform/platform';
-import { countMembers, filtersOf, listMembers, listOnline } from './lists';
+import { filtersOf, listMembers, listOnline } from './lists';
+import { createMirror } from './mirror/mirror';
+import { pruneLog } from './mirror/log';
+import { lookAround, type Nearby, type Searcher } from './nearby';
 import { showProfile } from './profile';
-import { sweepOffline } from './queries';
 import { widen } from './widen';
 
-export function discoveryRoutes(
+export async function discoveryRoutes(
   route: Router,
-  parts: Parts<'db' | 'clock' | 'secrets' | 'jobs'>,
-): void {
+  { db, clock, secrets, jobs }: Parts<'db' | 'clock' | 'secrets' | 'jobs'>,
+): Promise<void> {
+  const mirror = createMirror(db);
+  // The members are read before the server listens, so that no search waits for them.
+  await mirror.catchUp();
+  jobs.onEachServer('catch-up-with-members', () => mirror.catchUp());
+  jobs.every(5 * millisecondsInMinute, 'prune-member-log', () => pruneLog(db));
+
+  const parts = { db, clock, secrets, mirror };
+  const unswipedAround = (viewer: Searcher): Promise<Nearby> =>
+    lookAround(mirror, viewer, 'members', clock.now());
+
   route(discoveryApi.members, ({ caller, query }) =>
     listMembers(parts, caller, filtersOf(caller, query), query.cursor),
   );
 
-  route(discoveryApi.count, ({ caller, query }) =>
-    countMembers(parts, caller, filtersOf(caller, query)),
+  route(discoveryApi.count, async ({ caller, query }) =>
+    (await unswipedAround(caller)).count(filtersOf(caller, query)),
   );
 
   route(discoveryApi.widen, async ({ caller, query }) => ({
-    widening: await widen(parts, caller, filtersOf(caller, query)),
+    widening: widen(await unswipedAround(caller), filtersOf(caller, query)),
   }));
 
   route(discoveryApi.online, ({ caller, query }) => listOnline(parts, caller, query.cursor));
 
   route(discoveryApi.member, ({ caller, params }) => showProfile(parts, caller, params.id));
-
-  parts.jobs.every(millisecondsInMinute, 'sweep-offline', () =>
-    sweepOffline(parts.db, onlineSince(parts.clock.now())),
-  );
 }

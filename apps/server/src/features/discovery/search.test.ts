@@ -6,20 +6,15 @@ import { bandOf, distanceKm, type Cell } from '@td/core/rules/place';
 import { addDays } from 'date-fns';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { anyCell, between, placed } from '../../../test/anywhere';
 import type { TestMember } from '../../../test/members';
 import { setUpServer } from '../../../test/setup';
+import { BUCKET_SIZE } from './mirror/tree';
 
 const server = setUpServer();
 
-const between = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
 const oneIn = (n: number) => between(1, n).map((drawn) => drawn === 1);
 const identities = fc.noBias(fc.subarray([...IDENTITIES], { minLength: 2 }));
-
-/** Anywhere on Earth, and often at a pole or on longitude 180. */
-const anyCell = fc.record({
-  latCell: fc.oneof(between(-9000, 9000), fc.constantFrom(9000, -9000, 8990, -8700, 0)),
-  lngCell: fc.oneof(between(-18000, 18000), fc.constantFrom(18000, -18000, 17997, -17990, 0)),
-});
 
 const anyMember = fc.record({
   id: fc.noBias(fc.uuid()),
@@ -48,7 +43,6 @@ const broadFilters = fc.record({
   identities: fc.oneof(identities, fc.constant([...IDENTITIES])),
 });
 
-/** A few years are looked up in an index of their own. */
 const anyFilters = fc
   .tuple(broadFilters, oneIn(3), between(0, 7))
   .map(([filters, isNarrow, years]) =>
@@ -56,15 +50,6 @@ const anyFilters = fc
   );
 
 type Drawn = (typeof anyMember extends fc.Arbitrary<infer Value> ? Value : never) & Cell;
-
-function placed(centre: Cell, { north, east, scale }: Omit<Drawn, keyof Cell>): Cell {
-  const squeeze = Math.max(Math.cos((centre.latCell / 18000) * Math.PI), 0.001);
-  const lngCell = centre.lngCell + Math.round((east * scale) / squeeze);
-  return {
-    latCell: Math.max(-9000, Math.min(9000, centre.latCell + Math.round(north * scale))),
-    lngCell: lngCell - 36000 * Math.round(lngCell / 36000),
-  };
-}
 
 async function store(viewerId: string, crowd: Drawn[]) {
   const now = server.clock.now();
@@ -163,7 +148,7 @@ async function pageToEnd(viewer: TestMember, route: typeof discoveryApi.members,
 
 it('lists, counts and widens exactly as a brute-force scan does, anywhere on Earth', async () => {
   const anyCrowd = fc
-    .constantFrom(3, 12, 220)
+    .constantFrom(3, 12, 2 * BUCKET_SIZE)
     .chain((size) =>
       fc.uniqueArray(anyMember, { selector: ({ id }) => id, minLength: size, maxLength: size }),
     );

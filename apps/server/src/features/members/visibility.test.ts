@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { billingApi } from '@td/core/api/billing';
 import { discoveryApi } from '@td/core/api/discovery';
 import { flirtsApi } from '@td/core/api/flirts';
 import { profilesApi } from '@td/core/api/profiles';
@@ -30,6 +31,10 @@ const wantsOthers = edits({ interestedIn: ['man'] });
 const flirts: Step = (member, { id }) => member.call(flirtsApi.send, { body: { toUser: id } });
 const writes: Step = (member, viewer) => addMessages(server, member, viewer, 'Hello');
 const undoes: Step = (member) => undo(member);
+const isDismissed: Step = async (member, viewer) => {
+  await viewer.call(billingApi.purchase, { body: { plan: 'week' } });
+  await pass(viewer, member);
+};
 const vipEnds: Step = (member) => {
   server.clock.advance(millisecondsInWeek);
   return member.call(profilesApi.heartbeat);
@@ -49,6 +54,22 @@ it.each<[string, Step[], string[]]>([
   ['flirted, then lost interest', [flirts, wantsOthers], ['profile']],
   ['is private', [goesPrivate], []],
   ['is private and liked', [goesPrivate, like], EVERYWHERE],
+  [
+    'is private and liked, and was liked back',
+    [goesPrivate, like, reversed(like)],
+    ['profile', 'online'],
+  ],
+  [
+    'liked, was liked back, then went private',
+    [like, reversed(like), goesPrivate],
+    ['profile', 'online'],
+  ],
+  [
+    'is private and liked, and was dismissed',
+    [goesPrivate, like, isDismissed],
+    ['profile', 'online'],
+  ],
+  ['is private and undid a returned like', [goesPrivate, like, reversed(like), undoes], []],
   ['is private and undid a like', [goesPrivate, like, undoes], []],
   ['is private and passed', [goesPrivate, pass], []],
   ['is private and flirted', [goesPrivate, flirts], ['profile']],

@@ -5,13 +5,8 @@ import type { Member } from '../../platform/http/caller';
 
 export type Viewer = Pick<Member, 'id' | 'genderIdentity'>;
 
-/** A value, or the SQL that stands for it in a statement that is built once. */
-type Term<Value> = Value | Expression<unknown>;
-
-interface ViewerTerms {
-  id: Term<string>;
-  identityBit: Term<number>;
-}
+/** An id, or the SQL that stands for it in a statement that is built once. */
+type IdTerm = string | Expression<unknown>;
 
 /** Where a query finds the member who is looked at: in `profiles`, or in an index of it. */
 export interface MemberColumns {
@@ -27,7 +22,7 @@ const PROFILE: MemberColumns = {
 };
 
 /** What the viewer cannot lift: a block by the other member, and an unmatch by either. */
-function shutOutBy(viewerId: Term<string>): RawBuilder<{ id: string }> {
+function shutOutBy(viewerId: IdTerm): RawBuilder<{ id: string }> {
   return sql`
     select blocker as id from blocks where blocked = ${viewerId}
     union all select user_b from matches where unmatched and user_a = ${viewerId}
@@ -35,7 +30,7 @@ function shutOutBy(viewerId: Term<string>): RawBuilder<{ id: string }> {
 }
 
 /** A subquery with the `id` of everyone whom a block or an unmatch, by either side, keeps apart. */
-function estrangedFrom(viewerId: Term<string>): RawBuilder<{ id: string }> {
+function estrangedFrom(viewerId: IdTerm): RawBuilder<{ id: string }> {
   return sql`(
     select blocked as id from blocks where blocker = ${viewerId} union all ${shutOutBy(viewerId)}
   )`;
@@ -47,14 +42,14 @@ export function isEstranged(viewerId: string, memberId: Expression<unknown>): Ra
 
 // "offset 0" keeps each of these a probe for one pair. Without it the planner may read all of the
 // viewer's likes or flirts into a hash table first, which is slow for the most popular members.
-function hasLiked(member: MemberColumns, viewer: ViewerTerms): RawBuilder<SqlBool> {
+function hasLiked(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
   return sql`exists (
     select from swipes their_like where their_like.in_force and their_like.decision = 'like'
       and their_like.from_user = ${member.id} and their_like.to_user = ${viewer.id} offset 0
   )`;
 }
 
-function hasReachedOut(member: MemberColumns, viewer: ViewerTerms): RawBuilder<SqlBool> {
+function hasReachedOut(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
   return sql`(${hasLiked(member, viewer)} or exists (
     select from flirts their_flirt
     where their_flirt.from_user = ${member.id} and their_flirt.to_user = ${viewer.id} offset 0
@@ -64,20 +59,15 @@ function hasReachedOut(member: MemberColumns, viewer: ViewerTerms): RawBuilder<S
   ))`;
 }
 
-function isInterestedIn(member: MemberColumns, viewer: ViewerTerms): RawBuilder<SqlBool> {
-  return sql`${member.interestMask} & ${viewer.identityBit}::smallint <> 0`;
+function isInterestedIn(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
+  return sql`${member.interestMask} & ${identityBit(viewer.genderIdentity)}::smallint <> 0`;
 }
 
-function isPublic(member: MemberColumns, now: Term<Date>): RawBuilder<SqlBool> {
+function isPublic(member: MemberColumns, now: Date): RawBuilder<SqlBool> {
   return sql`(${member.privateUntil} is null or ${member.privateUntil} <= ${now})`;
 }
 
-function welcomes(
-  member: MemberColumns,
-  { id, genderIdentity }: Viewer,
-  now: Date,
-): RawBuilder<SqlBool> {
-  const viewer = { id, identityBit: identityBit(genderIdentity) };
+function welcomes(member: MemberColumns, viewer: Viewer, now: Date): RawBuilder<SqlBool> {
   return sql`(
     (${isInterestedIn(member, viewer)} and ${isPublic(member, now)})
     or ${hasReachedOut(member, viewer)}
@@ -110,18 +100,45 @@ export function couldSeeUnblocked(viewer: Viewer, now: Date): RawBuilder<SqlBool
   return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in (${shutOutBy(viewer.id)}))`;
 }
 
+/** The keys of those for whom discovery makes an exception, when one viewer looks. */
+export interface Exceptions {
+  hidden: ReadonlySet<string>;
+  privateLikers: ReadonlySet<string>;
+}
+
+/** Subqueries with the `id` of each exception. Public likers, who may be many, are not read. */
+export function exceptionsFor(
+  viewerId: Expression<unknown>,
+): Record<keyof Exceptions, RawBuilder<{ id: string }>> {
+  return {
+    hidden: sql`(select ${viewerId} as id union all ${estrangedFrom(viewerId)})`,
+    privateLikers: sql`(
+      select member_id as id from like_entries
+      where owner_id = ${viewerId} and private_until is not null
+        and segment in ('liked_me', 'answered')
+    )`,
+  };
+}
+
+interface Discoverable {
+  key: string;
+  interestMask: number;
+  /** In milliseconds, and 0 for a public member. */
+  privateUntil: number;
+}
+
 /**
- * The stricter rule of Matches, Quick Match and Who's Online, for an index that holds only active,
- * onboarded members. It meets many rows, so the estranged are gathered once.
+ * The stricter rule of Matches, Quick Match and Who's Online, which search active, onboarded
+ * members in memory.
  */
-export function canDiscover(
-  viewer: ViewerTerms,
-  member: MemberColumns,
-  now: Term<Date>,
-): RawBuilder<SqlBool> {
-  return sql`(
-    ${isInterestedIn(member, viewer)} and ${member.id} <> ${viewer.id}
-    and (${isPublic(member, now)} or ${hasLiked(member, viewer)})
-    and ${member.id} not in ${estrangedFrom(viewer.id)}
-  )`;
+export function discoverableBy(
+  viewer: Viewer,
+  { hidden, privateLikers }: Exceptions,
+  now: Date,
+): (member: Discoverable) => boolean {
+  const viewerBit = identityBit(viewer.genderIdentity);
+  return ({ key, interestMask, privateUntil }) =>
+    (interestMask & viewerBit) !== 0 &&
+    (privateUntil <= now.getTime() || privateLikers.has(key)) &&
+    !hidden.has(key);
 }

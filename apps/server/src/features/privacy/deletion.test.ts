@@ -6,7 +6,7 @@ import { photosApi } from '@td/core/api/photos';
 import { privacyApi } from '@td/core/api/privacy';
 import { profilesApi } from '@td/core/api/profiles';
 import { sessionsApi } from '@td/core/api/sessions';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { accountCount, logIn, signUp, whoIs } from '../../../test/accounts';
 import { bodiesOf } from '../../../test/chat';
@@ -94,12 +94,17 @@ describe('deletion', () => {
 describe('the purge', () => {
   const HOLD_NO_MEMBER = [
     'job_turns',
+    'member_log',
     'loose_photo_files',
     'mailed_codes',
     'spent_nonces',
     'rate_limits',
     'barred_logins',
   ];
+
+  async function outlastMemberLog() {
+    for (let turn = 0; turn < 2; turn++) await runJobsAfter(5 * millisecondsInMinute);
+  }
 
   it('is tried on a history that fills every table with members in it', async () => {
     await addHistory(server);
@@ -112,6 +117,7 @@ describe('the purge', () => {
     const { member, friend, moderator, conversationId } = await addHistory(server);
     if (suspended) await suspend(moderator, member, 'Quokka made threats');
     await leave(member);
+    await outlastMemberLog();
     const traces = [member.id, member.email, 'Quokka', conversationId, ...member.photoKeys];
     const rowsLeft = async () =>
       Object.values(await dumpTables(server))
@@ -140,6 +146,7 @@ describe('the purge', () => {
   it("keeps a purged moderator's log rows, without their id", async () => {
     const { moderator } = await addHistory(server);
     await leave(moderator);
+    await outlastMemberLog();
     await runJobsAfter(30 * millisecondsInDay);
     expect(await tablesHolding(server, moderator.id)).toEqual([]);
     expect(await tablesHolding(server, 'dismiss,')).toEqual(['moderation_log']);
@@ -163,6 +170,7 @@ describe('the purge', () => {
     for (const leaver of [member, friend, foe]) await leave(leaver);
     const failures = vi.spyOn(server.log, 'error');
 
+    await outlastMemberLog();
     server.clock.advance(30 * millisecondsInDay);
     await Promise.all([purgeDeleted(server), purgeDeleted(server), purgeDeleted(server)]);
     expect(await tablesHolding(server, member.id, friend.id, foe.id)).toEqual([]);

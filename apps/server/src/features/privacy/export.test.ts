@@ -40,7 +40,7 @@ const EXPORTED = {
   feedback_tickets: 'contactMessages',
   moderation_log: 'moderatorDecisions',
 };
-const COPIES_OF_THOSE = ['like_entries', 'discoverable_members', 'online_members'];
+const COPIES_OF_THOSE = ['like_entries', 'member_changes'];
 const ONLY_HASHES = [
   'refresh_tokens',
   'mailed_codes',
@@ -48,7 +48,7 @@ const ONLY_HASHES = [
   'spent_nonces',
   'rate_limits',
 ];
-const ABOUT_NOBODY = ['job_turns', 'loose_photo_files'];
+const ABOUT_NOBODY = ['job_turns', 'loose_photo_files', 'member_log'];
 
 it('accounts for every table', async () => {
   const { member, moderator } = await addHistory(server);

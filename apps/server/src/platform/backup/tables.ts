@@ -5,9 +5,15 @@ import type { Database } from '../database/database';
 
 const ROWS_PER_CHUNK = 1000;
 
+interface Table {
+  name: string;
+  /** An unlogged table means something only to this run of this database. */
+  isLasting: boolean;
+}
+
 /** Every table of the product, each after the tables that it refers to. */
-export async function tablesInOrder(db: Database): Promise<string[]> {
-  const { rows } = await sql<{ name: string }>`
+export async function tablesInOrder(db: Database): Promise<Table[]> {
+  const { rows } = await sql<Table>`
     with recursive depths(id, depth) as (
       select oid, 0 from pg_class
       where relkind = 'r' and relnamespace = current_schema()::regnamespace
@@ -16,10 +22,9 @@ export async function tablesInOrder(db: Database): Promise<string[]> {
       select conrelid, depth + 1 from depths
       join pg_constraint on contype = 'f' and confrelid = id and conrelid <> id
     )
-    select id::regclass::text as name from depths group by id order by max(depth), name`.execute(
-    db,
-  );
-  return rows.map(({ name }) => name);
+    select relname as name, relpersistence = 'p' as is_lasting
+    from depths join pg_class on oid = id group by 1, 2 order by max(depth), name`.execute(db);
+  return rows;
 }
 
 /** Yields JSON arrays of rows. */
@@ -39,11 +44,8 @@ export async function insertRows(trx: Database, table: string, json: string): Pr
 }
 
 /** Empties the tables and lets `load` fill them. Derived tables are loaded too, so no trigger runs. */
-export async function replaceTables(
-  trx: Database,
-  tables: string[],
-  load: () => Promise<void>,
-): Promise<void> {
+export async function replaceTables(trx: Database, load: () => Promise<void>): Promise<void> {
+  const tables = (await tablesInOrder(trx)).map(({ name }) => name);
   const switchTriggers = async (state: 'enable' | 'disable'): Promise<void> => {
     for (const table of tables) {
       await sql`alter table ${sql.table(table)} ${sql.raw(state)} trigger user`.execute(trx);

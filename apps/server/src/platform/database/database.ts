@@ -2,7 +2,6 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kys
 import type { AccountTables } from './tables/accounts';
 import type { BillingTables } from './tables/billing';
 import type { ChatTables } from './tables/chat';
-import type { DiscoveryTables } from './tables/discovery';
 import type { FlirtTables } from './tables/flirts';
 import type { LikeTables } from './tables/likes';
 import type { PlatformTables } from './tables/platform';
@@ -16,8 +15,7 @@ export type Tables = PlatformTables &
   SafetyTables &
   LikeTables &
   FlirtTables &
-  ChatTables &
-  DiscoveryTables;
+  ChatTables;
 
 /**
  * The database, or a transaction on it. Inside a transaction use only the transaction: the

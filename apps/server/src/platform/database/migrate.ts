@@ -9,6 +9,7 @@ import { likes } from './migrations/006-likes';
 import { flirts } from './migrations/007-flirts';
 import { chat } from './migrations/008-chat';
 import { discovery } from './migrations/009-discovery';
+import { memberLog } from './migrations/010-member-log';
 
 /** Forward only: a released script is never edited, and a change is a new one at the end. */
 const SCRIPTS = {
@@ -21,6 +22,7 @@ const SCRIPTS = {
   '007-flirts': flirts,
   '008-chat': chat,
   '009-discovery': discovery,
+  '010-member-log': memberLog,
 };
 
 const migrations = Object.fromEntries(

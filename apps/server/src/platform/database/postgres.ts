@@ -4,6 +4,8 @@ import { databaseOver, TYPE_PARSERS, type Database } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
+/** The first fetch from a cursor may sort a whole table. */
+const FETCH_TIMEOUT_MS = 300_000;
 /** PostgreSQL never notices that a client has given up, and would keep its place in the queue. */
 const LOCK_TIMEOUT_MS = 5000;
 /** Frees the locks of a server that froze, or lost its network, in the middle of a transaction. */
@@ -63,8 +65,10 @@ export function openPostgres(url: string, log: Logger, { patient = false } = {})
         async query(text, values) {
           if (isBroken) throw new Error('The database connection was lost.');
           const name = values.length > 0 ? statementName(text) : undefined;
+          const timeoutMs = text.startsWith('fetch') ? FETCH_TIMEOUT_MS : undefined;
+          const query = { name, text, values: [...values], query_timeout: timeoutMs };
           try {
-            return await client.query({ name, text, values: [...values] });
+            return await client.query(query);
           } catch (error) {
             // After a timeout the connection may still be inside a transaction: never reuse it.
             isBroken = !(error instanceof pg.DatabaseError);

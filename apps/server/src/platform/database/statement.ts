@@ -8,7 +8,7 @@ export type Statement<Values, Row> = (db: Database, values: Values) => Promise<R
 
 /**
  * A statement whose text is built once, for hot queries that take longer to build than to run.
- * `types` gives each value's SQL type. Columns come back named as they are in the text.
+ * `types` gives each value's SQL type.
  */
 export function defineStatement<Values, Row>(
   types: Record<keyof Values, string>,
@@ -29,9 +29,6 @@ export function defineStatement<Values, Row>(
   return async (db, values) => {
     text ??= query.compile(db).sql;
     const parameters = used.map((name) => values[name]);
-    const { rows } = await db
-      .withoutPlugins()
-      .executeQuery<Row>(CompiledQuery.raw(text, parameters));
-    return rows;
+    return (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
   };
 }

@@ -31,7 +31,7 @@ export interface LikeTables {
   likeEntries: {
     memberId: string;
     ownerId: string;
-    segment: LikeSegment;
+    segment: LikeSegment | 'answered';
     at: Date;
     listed: boolean;
     interestMask: number;

@@ -1,0 +1,95 @@
+import { profilesApi } from '@td/core/api/profiles';
+import { sql, type KyselyPlugin } from 'kysely';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { startPostgres } from '../../../../../../tooling/postgres';
+import { openTestDatabase } from '../../../../test/database';
+import { seenIn } from '../../../../test/mirror';
+import { createTestServer } from '../../../../test/server';
+import { setUpServer } from '../../../../test/setup';
+import type { Database } from '../../../platform/database/database';
+import { createMirror, type Mirror } from './mirror';
+
+const server = setUpServer();
+
+const namesIn = async (mirror: Mirror) =>
+  (await seenIn(mirror, server.clock.now())).map(({ displayName }) => displayName).sort();
+const rename = (db: Database, { id }: { id: string }, displayName: string) =>
+  db.updateTable('profiles').set({ displayName }).where('userId', '=', id).execute();
+
+it('catches a change that began before another but was committed after it', async () => {
+  const slow = await server.addMember({ displayName: 'Slow', online: true });
+  const quick = await server.addMember({ displayName: 'Quick', online: true });
+  const mirror = createMirror(server.db);
+  await mirror.catchUp();
+
+  await server.db.transaction().execute(async (trx) => {
+    await rename(trx, slow, 'Slower');
+    await rename(server.db, quick, 'Quicker');
+    expect(await namesIn(mirror)).toEqual(['Quicker', 'Slow']);
+  });
+  expect(await namesIn(mirror)).toEqual(['Quicker', 'Slower']);
+});
+
+it('is not set back by an old answer that arrives late', async () => {
+  const member = await server.addMember({ online: true });
+  const whileAnswerTravels: (() => Promise<unknown>)[] = [];
+  const slowNetwork: KyselyPlugin = {
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      await whileAnswerTravels.shift()?.();
+      return result;
+    },
+  };
+  const db = server.db.withoutPlugins().withPlugin(slowNetwork);
+  const mirror = createMirror({ withoutPlugins: () => db } as Database);
+  await mirror.catchUp();
+
+  await rename(server.db, member, 'Old');
+  whileAnswerTravels.push(() => rename(server.db, member, 'New').then(() => mirror.catchUp()));
+  expect(await namesIn(mirror)).toEqual(['New']);
+});
+
+it('shows each change to the very next search, while others change and search', async () => {
+  const members = await Promise.all(
+    Array.from({ length: 12 }, () => server.addMember({ plan: 'week', online: true })),
+  );
+  const mirror = createMirror(server.db);
+  const { tree } = await mirror.catchUp();
+
+  const live = async (member: (typeof members)[number]) => {
+    for (let turn = 0; turn < 8; turn++) {
+      const body = { displayName: `Turn ${turn}`, isPrivate: turn % 3 === 1 };
+      await Promise.all([
+        member.call(profilesApi.heartbeat),
+        member.call(profilesApi.update, { body }),
+      ]);
+      const found = await seenIn(mirror, server.clock.now());
+      expect(found.find(({ memberId }) => memberId === member.id)?.displayName).toBe(
+        body.isPrivate ? undefined : body.displayName,
+      );
+    }
+  };
+  await Promise.all(members.map(live));
+  expect((await mirror.catchUp()).tree).toBe(tree);
+});
+
+it('keeps a change that it had not yet fetched when the database crashed', async () => {
+  const cluster = await startPostgres();
+  const db = await openTestDatabase(cluster.url);
+  const own = await createTestServer(db);
+  onTestFinished(async () => {
+    await own.app.close();
+    await db.destroy();
+    await cluster.remove();
+  });
+  await own.addMember({ displayName: 'Stays', online: true });
+  const { id } = await own.addMember({ displayName: 'Suspended', online: true });
+  const mirror = createMirror(db);
+  expect(await namesIn(mirror)).toEqual(['Stays', 'Suspended']);
+
+  await db.updateTable('users').set({ status: 'suspended' }).where('id', '=', id).execute();
+  await cluster.crash();
+  await cluster.start();
+  await vi.waitFor(() => sql`select`.execute(db));
+  expect(await namesIn(mirror)).toEqual(['Stays']);
+});

@@ -1,0 +1,51 @@
+import type { Cell } from '@td/core/rules/place';
+import { Bucket } from './bucket';
+import type { Entry } from './entry';
+import type { Key } from './keys';
+import { nearestIn, type Match } from './nearest';
+import { Region } from './region';
+import type { Scope } from './scope';
+
+export const BUCKET_SIZE = 256;
+/** One level for each bit of a latitude and a longitude. A region this deep is a single cell. */
+const MAX_DEPTH = 32;
+
+/** Levels take turns to halve latitude and longitude, from the highest bit down. */
+function halfOf({ latCell, lngCell }: Cell, depth: number): 0 | 1 {
+  const bit = (MAX_DEPTH - 1 - depth) >> 1;
+  return ((depth % 2 === 0 ? latCell : lngCell) >> bit) & 1 ? 1 : 0;
+}
+
+/** Members by place. A region is halved when it gets crowded, so a city is as quick as a village. */
+export class MemberTree {
+  private readonly world = new Region();
+  private readonly bucketOf = new Map<Key, Bucket>();
+
+  /** The member must not be in the tree already. */
+  add(entry: Entry): void {
+    this.addBelow(this.world, 0, entry);
+  }
+
+  remove(key: Key): void {
+    this.bucketOf.get(key)?.remove(key);
+    this.bucketOf.delete(key);
+  }
+
+  nearest(scope: Scope, count: number): Match[] {
+    return nearestIn(this.world, scope, count);
+  }
+
+  private addBelow(region: Region, depth: number, entry: Entry): void {
+    region.stretchOver(entry);
+    const { content } = region;
+    if (!(content instanceof Bucket)) {
+      this.addBelow(content[halfOf(entry, depth)], depth + 1, entry);
+    } else if (content.size < BUCKET_SIZE || depth === MAX_DEPTH) {
+      content.add(entry);
+      this.bucketOf.set(entry.key, content);
+    } else {
+      region.content = [new Region(), new Region()];
+      for (const moved of [...content.entries(), entry]) this.addBelow(region, depth, moved);
+    }
+  }
+}
