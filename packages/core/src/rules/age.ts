@@ -18,10 +18,10 @@ export function ageOn(birthdate: CalendarDate, today: CalendarDate): number {
 
 /** The last birthdate on which someone is at least `age` years old today. */
 export function latestBirthdateFor(age: number, today: CalendarDate): CalendarDate {
-  const sameDay = new Date(`${yearOf(today) - age}-${monthAndDayOf(today)}T00:00:00Z`);
-  // A 29 February that the year lacks rolls into March; step back to the 28th.
-  if (monthAndDayOf(utcDate(sameDay)) !== monthAndDayOf(today)) sameDay.setUTCDate(0);
-  return utcDate(sameDay);
+  const year = yearOf(today) - age;
+  const lacksTheDay =
+    today.endsWith('02-29') && new Date(Date.UTC(year, 1, 29)).getUTCDate() !== 29;
+  return `${year}-${lacksTheDay ? '02-28' : monthAndDayOf(today)}`;
 }
 
 const OLDEST_AGE = 120;
