@@ -8,7 +8,8 @@ import type { Parts } from '../../platform/platform';
 import { invalidField } from '../../platform/refusal';
 import { toCard } from '../members/cards';
 import type { Mirror } from './mirror/mirror';
-import { lookAround, type List, type Searcher } from './nearby';
+import { findPage } from './page';
+import type { List, Searcher } from './search';
 
 type ListParts = Parts<'clock' | 'secrets'> & { mirror: Mirror };
 
@@ -33,9 +34,8 @@ async function listNearest(
   // The order depends on where the viewer is, so a cursor from another place is refused.
   const order = `${list}:${viewer.latCell}:${viewer.lngCell}`;
   const pager = openPager(secrets, rank, { viewerId: viewer.id, list: order, cursor });
-  const nearby = await lookAround(mirror, viewer, list, now);
   return pager.page(
-    nearby.page(filters, pager.after),
+    await findPage(mirror, { list, viewer, filters, now }, pager.after),
     (row) => toCard(row, viewer, now),
     ({ km, completeness, memberId }) => ({ km, completeness, memberId }),
   );

@@ -5,7 +5,7 @@ import type { Parts } from '../../platform/platform';
 import { filtersOf, listMembers, listOnline } from './lists';
 import { createMirror } from './mirror/mirror';
 import { pruneLog } from './mirror/log';
-import { lookAround, type Nearby, type Searcher } from './nearby';
+import { lookAround } from './nearby';
 import { showProfile } from './profile';
 import { widen } from './widen';
 
@@ -20,19 +20,17 @@ export async function discoveryRoutes(
   jobs.every(5 * millisecondsInMinute, 'prune-member-log', () => pruneLog(db));
 
   const parts = { db, clock, secrets, mirror };
-  const unswipedAround = (viewer: Searcher): Promise<Nearby> =>
-    lookAround(mirror, viewer, 'members', clock.now());
 
   route(discoveryApi.members, ({ caller, query }) =>
     listMembers(parts, caller, filtersOf(caller, query), query.cursor),
   );
 
   route(discoveryApi.count, async ({ caller, query }) =>
-    (await unswipedAround(caller)).count(filtersOf(caller, query)),
+    (await lookAround(mirror, caller, clock.now())).count(filtersOf(caller, query)),
   );
 
   route(discoveryApi.widen, async ({ caller, query }) => ({
-    widening: widen(await unswipedAround(caller), filtersOf(caller, query)),
+    widening: widen(await lookAround(mirror, caller, clock.now()), filtersOf(caller, query)),
   }));
 
   route(discoveryApi.online, ({ caller, query }) => listOnline(parts, caller, query.cursor));

@@ -46,7 +46,7 @@ export class Bucket {
     return this.keys.map((_, index) => this.read(index));
   }
 
-  /** Reports the members who fit the scope, `admits` aside. */
+  /** Reports the members who fit the scope, with all of its first tier. */
   scan(scope: Scope, onFit: (index: number, tier: Tier) => void): void {
     const { rows, size } = this;
     const { identityMask, interestBit, bornAfter, bornBy, activeSince } = scope;

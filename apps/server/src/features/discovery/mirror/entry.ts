@@ -2,9 +2,9 @@
 import type { CalendarDate } from '@td/core/rules/age';
 import type { Identity } from '@td/core/rules/identity';
 import type { Cell } from '@td/core/rules/place';
-import { sql, type RawBuilder } from 'kysely';
 import type { CardRow } from '../../members/cards';
 import { idOf, keyOf, type Key } from './keys';
+import { kmOf, type Rank, type Tier } from './order';
 
 /** Times are in milliseconds, and 0 where there is none. */
 export interface Entry extends Cell {
@@ -20,7 +20,16 @@ export interface Entry extends Cell {
   card: string;
 }
 
+/** A row of the view `member_entries`. */
 export type EntryRow = Omit<Entry, 'key'> & { memberId: string };
+
+/** An entry that a search has reached. */
+export interface Match {
+  tier: Tier;
+  entry: Entry;
+}
+
+export type Found = CardRow & Rank;
 
 type PackedCard = [
   displayName: string,
@@ -30,22 +39,6 @@ type PackedCard = [
   pronouns: string | null,
   cardPhotoKey: string | null,
 ];
-
-const milliseconds = (column: string): RawBuilder<number> =>
-  sql`coalesce(round(date_part('epoch', ${sql.ref(column)}) * 1000), 0)`;
-
-/** Only text and numbers, so that a row reads the same whether or not it came as JSON. */
-export function entryRowsIn(members: RawBuilder<unknown>): RawBuilder<EntryRow> {
-  return sql`
-    select member_id as "memberId", identity_bit as "identityBit", interest_mask as "interestMask",
-      completeness, birthdate - date 'epoch' as born, lat_cell as "latCell", lng_cell as "lngCell",
-      ${milliseconds('private_until')} as "privateUntil",
-      ${milliseconds('last_active_at')} as "lastActiveAt",
-      array_to_json(array[
-        display_name, birthdate::text, gender_identity, identity_label, pronouns, card_photo_key::text
-      ])::text as card
-    from ${members}`;
-}
 
 /** Field by field, since the driver's row objects are slow to extend and to read. */
 export function entryOf(row: EntryRow): Entry {
@@ -63,11 +56,14 @@ export function entryOf(row: EntryRow): Entry {
   };
 }
 
-export function cardRowOf({ key, latCell, lngCell, lastActiveAt, card }: Entry): CardRow {
+export function foundFrom({ tier, entry }: Match): Found {
+  const { key, completeness, latCell, lngCell, lastActiveAt, card } = entry;
   const [displayName, birthdate, genderIdentity, identityLabel, pronouns, cardPhotoKey] =
     JSON.parse(card) as PackedCard;
   return {
     memberId: idOf(key),
+    km: kmOf(tier),
+    completeness,
     displayName,
     birthdate,
     genderIdentity,

@@ -21,10 +21,12 @@ export function keysIn(ids: Uint8Array | null): Set<Key> {
   return keys;
 }
 
+const hex = (key: Key, at: number): string =>
+  `${HEX[key.charCodeAt(at) >> 8] ?? ''}${HEX[key.charCodeAt(at) & 255] ?? ''}`;
+
 export function idOf(key: Key): string {
-  const hex = (at: number): string =>
-    `${HEX[key.charCodeAt(at) >> 8] ?? ''}${HEX[key.charCodeAt(at) & 255] ?? ''}`;
-  return `${hex(0)}${hex(1)}-${hex(2)}-${hex(3)}-${hex(4)}-${hex(5)}${hex(6)}${hex(7)}`;
+  const start = `${hex(key, 0)}${hex(key, 1)}-${hex(key, 2)}-${hex(key, 3)}`;
+  return `${start}-${hex(key, 4)}-${hex(key, 5)}${hex(key, 6)}${hex(key, 7)}`;
 }
 
 /** The `<` operator is many times slower on text that is not Latin-1. */

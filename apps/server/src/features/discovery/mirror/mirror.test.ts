@@ -93,9 +93,9 @@ it.each<[string, () => Promise<unknown>]>([
 
 it('refuses while it cannot read the members, and then recovers', async () => {
   const { mirror } = await setUp();
-  await run('delete from member_log; alter view discoverable_members rename to mislaid');
+  await run('delete from member_log; alter view member_entries rename to mislaid');
   const failure = await seen(mirror).catch((error) => error);
-  await run('alter view mislaid rename to discoverable_members');
+  await run('alter view mislaid rename to member_entries');
   expect(failure).toBeInstanceOf(Error);
   expect(await seen(mirror)).toHaveLength(1);
 });

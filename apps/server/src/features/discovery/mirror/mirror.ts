@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../../../platform/database/database';
 import { entryOf } from './entry';
 import { keyOf } from './keys';
@@ -10,13 +11,21 @@ import type { MemberTree } from './tree';
 const MAX_ATTEMPTS = 3;
 const ABOUT_NOBODY: Question = { viewerId: null, hidesSwiped: false };
 
+/** The tree holds every change that any server had committed before the question was asked. */
+export interface Answer<Draft> {
+  tree: MemberTree;
+  news: News;
+  /** Made from this tree before the news came, so it may be wrong about those who changed. */
+  draft: Draft | undefined;
+}
+
 /** This process's copy of every discoverable member. */
 export interface Mirror {
-  /**
-   * The only way to the members, so that no search sees them stale. The tree then holds every
-   * change that any server had committed before the call.
-   */
-  catchUp: (question?: Question) => Promise<{ tree: MemberTree; news: News }>;
+  /** The only way to the members. It calls `makeDraft` if it has to wait for the database. */
+  catchUp: <Draft>(
+    question?: Question,
+    makeDraft?: (tree: MemberTree) => Draft,
+  ) => Promise<Answer<Draft>>;
 }
 
 function holdsEveryChange(news: News, since: Bookmark): boolean {
@@ -50,15 +59,19 @@ export function createMirror(database: Database): Mirror {
   }
 
   return {
-    async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY) {
+    async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY, makeDraft) {
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
         const copy = await used;
         const since = copy.bookmark;
-        const [news] = await findNews(db, { viewerId, hidesSwiped, since: since.snapshot });
+        const asked = findNews(db, { viewerId, hidesSwiped, since: since.snapshot });
+        // By the event loop's next turn the query has gone out.
+        const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
+        const draft = isWaiting ? makeDraft(copy.tree) : undefined;
+        const [news] = await asked;
         if (news && holdsEveryChange(news, since)) {
           apply(news, copy);
-          return { tree: copy.tree, news };
+          return { tree: copy.tree, news, draft };
         }
         // Another search may have started the new load already.
         if (current === used) current = undefined;

@@ -1,15 +1,13 @@
 import FlatQueue from 'flatqueue';
 import { Bucket } from './bucket';
-import type { Entry } from './entry';
+import type { Entry, Match } from './entry';
 import { compareKeys } from './keys';
-import { firstTierAt, type Tier } from './order';
+import { firstTierAt } from './order';
 import { Region } from './region';
 import type { Scope } from './scope';
 
-export interface Match {
-  tier: Tier;
-  entry: Entry;
-}
+/** Has the last word. It is asked only about members in scope whose turn has come. */
+export type Admits = (entry: Entry) => boolean;
 
 /** Regions wait at the least tier that they could hold, and members at their own. */
 type Queue = FlatQueue<Region | { bucket: Bucket; index: number }>;
@@ -26,7 +24,8 @@ function open({ content }: Region, scope: Scope, queue: Queue): void {
 }
 
 /** The first members in scope, in order. It opens only the regions that could hold one of them. */
-export function nearestIn(world: Region, scope: Scope, count: number): Match[] {
+export function nearestIn(world: Region, scope: Scope, count: number, admits: Admits): Match[] {
+  const { fromTier, afterKey } = scope;
   const queue: Queue = new FlatQueue();
   const matches: Match[] = [];
   open(world, scope, queue);
@@ -42,7 +41,8 @@ export function nearestIn(world: Region, scope: Scope, count: number): Match[] {
       continue;
     }
     const entry = next.bucket.read(next.index);
-    if (scope.admits(entry, tier) && matches.push({ tier, entry }) === count) lastTier = tier;
+    const wasShown = tier === fromTier && afterKey && compareKeys(entry.key, afterKey) <= 0;
+    if (!wasShown && admits(entry) && matches.push({ tier, entry }) === count) lastTier = tier;
   }
   return matches
     .sort((one, other) => one.tier - other.tier || compareKeys(one.entry.key, other.entry.key))

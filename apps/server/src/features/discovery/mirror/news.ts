@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { defineStatement } from '../../../platform/database/statement';
 import { exceptionsFor, type Exceptions } from '../../members/visibility';
-import { entryRowsIn, type EntryRow } from './entry';
+import type { EntryRow } from './entry';
 import { BOOKMARK, type Bookmark } from './log';
 import type { Snapshot } from './snapshot';
 
@@ -22,22 +22,9 @@ export interface News extends Bookmark, Record<keyof Exceptions, Uint8Array | nu
 const idsIn = (query: RawBuilder<unknown>): RawBuilder<unknown> =>
   sql`(select string_agg(uuid_send(id), '') from ${query} ids)`;
 
-function changesSince(snapshot: RawBuilder<unknown>): RawBuilder<unknown> {
-  // A transaction that was still running then may have a lower id than some that had ended.
-  const changed = sql`
-    select member_id from member_changes where changed_in >= pg_snapshot_xmax(${snapshot})
-    union all
-    select member_id from member_changes
-    where changed_in = any(array(select pg_snapshot_xip(${snapshot})))
-    limit ${sql.lit(MAX_CHANGES)}`;
-  const row = entryRowsIn(sql`discoverable_member(changed.member_id)`);
-  return sql`(
-    select json_agg(change) from (
-      select member_id as "memberId", (select found from (${row}) found) as row
-      from (${changed}) changed
-    ) change
-  )`;
-}
+const changesSince = (snapshot: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+  case when exists (select from member_changes where changed_in >= pg_snapshot_xmin(${snapshot}))
+  then members_changed(${snapshot}, ${sql.lit(MAX_CHANGES)}) end`;
 
 /** The one round trip of a search: what changed since a snapshot, and the viewer's exceptions. */
 export const findNews = defineStatement<Question & { since: Snapshot }, News>(

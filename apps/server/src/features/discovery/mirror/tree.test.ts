@@ -36,10 +36,12 @@ const anySearch = fc.record({
   count: fc.constantFrom(1, 31, SIZE),
 });
 
+const admits = ({ privateUntil }: Entry) => privateUntil % 5 > 0;
+
 function bruteForce(entries: Iterable<Entry>, scope: Scope, fromKm: number) {
   const kmTo = (cell: Cell) => Math.floor(distanceKm(scope, cell));
   return [...entries]
-    .filter((entry) => kmTo(entry) >= fromKm && kmTo(entry) < scope.km && scope.admits(entry, 0))
+    .filter((entry) => kmTo(entry) >= fromKm && kmTo(entry) < scope.km && admits(entry))
     .filter((entry) => entry.identityBit & scope.identityMask)
     .filter((entry) => entry.interestMask & scope.interestBit)
     .filter(({ born }) => born > scope.bornAfter && born <= scope.bornBy)
@@ -76,9 +78,9 @@ it('finds what a scan of everyone finds, while members join, move and leave', ()
           ...wanted,
           ...placed(centre, { ...from, scale }),
           fromTier: firstTierAt(fromKm),
-          admits: ({ privateUntil }: Entry) => privateUntil % 5 > 0,
+          afterKey: undefined,
         };
-        const found = tree.nearest(scope, count).map(({ entry }) => entry.card);
+        const found = tree.nearest(scope, count, admits).map(({ entry }) => entry.card);
         const expected = bruteForce(truth.values(), scope, fromKm).slice(0, count);
         expect(found).toEqual(expected.map(({ card }) => card));
         mostFound = Math.max(mostFound, found.length);

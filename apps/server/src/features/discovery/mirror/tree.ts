@@ -1,8 +1,8 @@
 import type { Cell } from '@td/core/rules/place';
 import { Bucket } from './bucket';
-import type { Entry } from './entry';
+import type { Entry, Match } from './entry';
 import type { Key } from './keys';
-import { nearestIn, type Match } from './nearest';
+import { nearestIn, type Admits } from './nearest';
 import { Region } from './region';
 import type { Scope } from './scope';
 
@@ -31,8 +31,8 @@ export class MemberTree {
     this.bucketOf.delete(key);
   }
 
-  nearest(scope: Scope, count: number): Match[] {
-    return nearestIn(this.world, scope, count);
+  nearest(scope: Scope, count: number, admits: Admits): Match[] {
+    return nearestIn(this.world, scope, count, admits);
   }
 
   private addBelow(region: Region, depth: number, entry: Entry): void {
