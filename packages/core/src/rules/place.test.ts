@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { bandOf, cellOf, coordinatesOf, distanceKm, leastDistanceKm, type Cell } from './place';
+import {
+  bandOf,
+  cellOf,
+  coordinatesOf,
+  distanceKm,
+  greatestDistanceKm,
+  leastDistanceKm,
+  type Cell,
+} from './place';
 
 const cell = fc.record({
   latCell: fc.integer({ min: -9000, max: 9000 }),
@@ -35,7 +43,7 @@ it('measures the same both ways, and never shorter by a detour', () => {
   );
 });
 
-it('never puts a box farther away than a cell in it, nor a box of one cell nearer', () => {
+it('bounds the distance to any cell of a box, and exactly for a box of one cell', () => {
   const boxAround = (...cells: Cell[]) => ({
     south: Math.min(...cells.map(({ latCell }) => latCell)),
     north: Math.max(...cells.map(({ latCell }) => latCell)),
@@ -46,7 +54,9 @@ it('never puts a box farther away than a cell in it, nor a box of one cell neare
     fc.property(cell, cell, fc.array(cell, { maxLength: 2 }), (from, to, others) => {
       const km = distanceKm(from, to);
       expect(leastDistanceKm(from, boxAround(to, ...others))).toBeLessThan(km + 0.001);
+      expect(greatestDistanceKm(from, boxAround(to, ...others))).toBeGreaterThan(km - 0.001);
       expect(leastDistanceKm(from, boxAround(to))).toBeCloseTo(km, 2);
+      expect(greatestDistanceKm(from, boxAround(to))).toBe(km);
     }),
   );
 });

@@ -55,6 +55,13 @@ export function leastDistanceKm(from: Cell, { south, north, west, east }: CellBo
   return haversineKm(latGap, lngGap, latCell, Math.max(north, -south));
 }
 
+/** No cell of the box is farther than this: the way to its middle, and half its diagonal. */
+export function greatestDistanceKm(from: Cell, { south, north, west, east }: CellBox): number {
+  const middle = { latCell: (south + north) / 2, lngCell: (west + east) / 2 };
+  const diagonalKm = Math.hypot(north - south, east - west) * RADIANS_PER_CELL * EARTH_RADIUS_KM;
+  return distanceKm(from, middle) + diagonalKm / 2;
+}
+
 export const DISTANCE_BANDS = ['<1', '5', '10', '25', '50', '100', '100+'] as const;
 export type DistanceBand = (typeof DISTANCE_BANDS)[number];
 
