@@ -11,6 +11,7 @@ const FARTHEST = DISTANCE_FILTER_KM.max;
 
 /** The first stop of the slider that adds a member. */
 function fartherOut(nearby: Nearby, filters: Filters): Filters | undefined {
+  if (filters.km === FARTHEST) return undefined;
   const next = nearby.nearest({ ...filters, km: FARTHEST }, filters.km);
   return next && { ...filters, km: distanceStepCovering(next.km) };
 }

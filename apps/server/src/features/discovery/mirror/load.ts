@@ -15,13 +15,8 @@ const WHOLE_TABLE_PLANNING = sql`
 const IN_ORDER_OF_PLACE = sql<EntryRow>`
   select * from member_entries order by "latCell" >> 4, "lngCell"`;
 
-/** Every discoverable member as of the bookmark. */
-export interface Copy {
-  tree: MemberTree;
-  bookmark: Bookmark;
-}
-
-export async function loadCopy(db: Database): Promise<Copy> {
+/** Every discoverable member, and the moment at which that was so. */
+export async function loadMembers(db: Database): Promise<{ tree: MemberTree; bookmark: Bookmark }> {
   await openLog(db);
   return db
     .transaction()

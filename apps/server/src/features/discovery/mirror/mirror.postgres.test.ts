@@ -1,8 +1,9 @@
 import { profilesApi } from '@td/core/api/profiles';
-import { sql, type KyselyPlugin } from 'kysely';
+import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startPostgres } from '../../../../../../tooling/postgres';
 import { openTestDatabase } from '../../../../test/database';
+import { block } from '../../../../test/likes';
 import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
@@ -30,23 +31,47 @@ it('catches a change that began before another but was committed after it', asyn
   expect(await namesIn(mirror)).toEqual(['Quicker', 'Slower']);
 });
 
-it('is not set back by an old answer that arrives late', async () => {
-  const member = await server.addMember({ online: true });
-  const whileAnswerTravels: (() => Promise<unknown>)[] = [];
-  const slowNetwork: KyselyPlugin = {
+/** A mirror whose next answer is held up on its way, for as long as `meanwhile` takes. */
+async function onSlowNetwork() {
+  const delays: (() => Promise<unknown>)[] = [];
+  const db = server.db.withoutPlugins().withPlugin({
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
-      await whileAnswerTravels.shift()?.();
+      await delays.shift()?.();
       return result;
     },
-  };
-  const db = server.db.withoutPlugins().withPlugin(slowNetwork);
+  });
   const mirror = createMirror({ withoutPlugins: () => db } as Database);
   await mirror.catchUp();
+  return { mirror, holdNextAnswer: (meanwhile: () => Promise<unknown>) => delays.push(meanwhile) };
+}
 
+it('is not set back by an old answer that arrives late', async () => {
+  const member = await server.addMember({ online: true });
+  const { mirror, holdNextAnswer } = await onSlowNetwork();
   await rename(server.db, member, 'Old');
-  whileAnswerTravels.push(() => rename(server.db, member, 'New').then(() => mirror.catchUp()));
+  holdNextAnswer(() => rename(server.db, member, 'New').then(() => mirror.catchUp()));
   expect(await namesIn(mirror)).toEqual(['New']);
+});
+
+it('never shows a member who blocked the viewer and went public during the search', async () => {
+  const viewer = await server.addMember();
+  const member = await server.addMember({ plan: 'week', isPrivate: true, online: true });
+  const { mirror, holdNextAnswer } = await onSlowNetwork();
+  holdNextAnswer(async () => {
+    await block(member, viewer);
+    await member.call(profilesApi.update, { body: { isPrivate: false } });
+    await mirror.catchUp();
+  });
+  expect(await seenIn(mirror, server.clock.now(), viewer.id)).toEqual([]);
+  expect(await namesIn(mirror)).toHaveLength(1);
+});
+
+it('drafts while it waits for an answer', async () => {
+  const { mirror, holdNextAnswer } = await onSlowNetwork();
+  const makeDraft = vi.fn(() => 'a draft');
+  holdNextAnswer(() => vi.waitFor(() => expect(makeDraft).toHaveBeenCalled()));
+  expect((await mirror.catchUp(undefined, makeDraft)).draft).toBe('a draft');
 });
 
 it('shows each change to the very next search, while others change and search', async () => {

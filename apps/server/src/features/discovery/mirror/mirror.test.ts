@@ -6,6 +6,7 @@ import { expect, it } from 'vitest';
 import { kmAway, type TestMember } from '../../../../test/members';
 import { seenIn } from '../../../../test/mirror';
 import { setUpServer } from '../../../../test/setup';
+import { ABOUT_NOBODY, advance, makeCopy } from './copy';
 import { pruneLog } from './log';
 import { createMirror, type Mirror } from './mirror';
 import { MAX_CHANGES } from './news';
@@ -77,6 +78,13 @@ it.each<[string, () => Promise<unknown>]>([
     'is from an earlier run of the database',
     () => run(`update member_log set database_started_at = 'epoch'`),
   ],
+  [
+    'was restored from a dump',
+    () =>
+      run(`create unlogged table restored (like member_log including all);
+        insert into restored table member_log;
+        drop table member_log; alter table restored rename to member_log`),
+  ],
   ['was pruned past its place', () => pruneLog(server.db).then(() => pruneLog(server.db))],
   [
     'holds too many changes',
@@ -89,6 +97,12 @@ it.each<[string, () => Promise<unknown>]>([
   await renameUnlogged('Bea');
   await mishap();
   expect(await seen(mirror)).toMatchObject([{ displayName: 'Bea' }]);
+});
+
+it('takes a database whose transaction ids have gone back as lost', async () => {
+  const copy = await makeCopy(server.db);
+  copy.place.snapshot = '4000000000:4000000000:';
+  expect(await advance(server.db, copy, ABOUT_NOBODY)).toBe('lost');
 });
 
 it('refuses while it cannot read the members, and then recovers', async () => {

@@ -1,6 +1,7 @@
-import { leastDistanceKm } from '@td/core/rules/place';
+import { greatestDistanceKm, leastDistanceKm } from '@td/core/rules/place';
 import { Bucket } from './bucket';
 import type { Entry } from './entry';
+import { kmOf } from './order';
 import type { Scope } from './scope';
 
 /** Past any cell or birthday. Infinity would make V8 keep every bound in an object of its own. */
@@ -27,7 +28,9 @@ export class Region {
 
   /** The whole kilometres under which it holds nobody in scope. */
   leastKm(scope: Scope): number {
-    const hasAges = this.lastBorn > scope.bornAfter && this.firstBorn <= scope.bornBy;
-    return hasAges ? Math.floor(leastDistanceKm(scope, this)) : Infinity;
+    if (this.lastBorn <= scope.bornAfter || this.firstBorn > scope.bornBy) return Infinity;
+    const fromKm = kmOf(scope.fromTier);
+    if (fromKm > 0 && greatestDistanceKm(scope, this) < fromKm) return Infinity;
+    return Math.floor(leastDistanceKm(scope, this));
   }
 }

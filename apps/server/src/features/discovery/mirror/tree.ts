@@ -1,4 +1,3 @@
-import type { Cell } from '@td/core/rules/place';
 import { Bucket } from './bucket';
 import type { Entry, Match } from './entry';
 import type { Key } from './keys';
@@ -8,12 +7,18 @@ import type { Scope } from './scope';
 
 export const BUCKET_SIZE = 256;
 /** One level for each bit of a latitude and a longitude. A region this deep is a single cell. */
-const MAX_DEPTH = 32;
+const CELL_DEPTH = 32;
 
-/** Levels take turns to halve latitude and longitude, from the highest bit down. */
-function halfOf({ latCell, lngCell }: Cell, depth: number): 0 | 1 {
-  const bit = (MAX_DEPTH - 1 - depth) >> 1;
-  return ((depth % 2 === 0 ? latCell : lngCell) >> bit) & 1 ? 1 : 0;
+/**
+ * Levels take turns to halve latitude and longitude, from the highest bit down. All who chose the
+ * same town share a cell, which is halved further by the bits of their keys.
+ */
+function halfOf({ latCell, lngCell, key }: Entry, depth: number): 0 | 1 {
+  const bits =
+    depth < CELL_DEPTH
+      ? (depth % 2 === 0 ? latCell : lngCell) >> ((CELL_DEPTH - 1 - depth) >> 1)
+      : key.charCodeAt((depth - CELL_DEPTH) >> 4) >> (depth % 16);
+  return bits & 1 ? 1 : 0;
 }
 
 /** Members by place. A region is halved when it gets crowded, so a city is as quick as a village. */
@@ -40,7 +45,7 @@ export class MemberTree {
     const { content } = region;
     if (!(content instanceof Bucket)) {
       this.addBelow(content[halfOf(entry, depth)], depth + 1, entry);
-    } else if (content.size < BUCKET_SIZE || depth === MAX_DEPTH) {
+    } else if (content.size < BUCKET_SIZE) {
       content.add(entry);
       this.bucketOf.set(entry.key, content);
     } else {

@@ -1,0 +1,71 @@
+import type { Database } from '../../../platform/database/database';
+import { entryOf } from './entry';
+import { keyOf } from './keys';
+import { loadMembers } from './load';
+import { findNews, MAX_CHANGES, type News, type Question } from './news';
+import { isAhead, type Snapshot } from './snapshot';
+import type { MemberTree } from './tree';
+
+export const ABOUT_NOBODY: Question = { viewerId: null, hidesSwiped: false };
+
+/** How far a copy has followed its log. */
+interface Place {
+  snapshot: Snapshot;
+  changesRead: number;
+}
+
+/** Every discoverable member, as one log has told of them. */
+export interface Copy {
+  tree: MemberTree;
+  logId: string;
+  place: Place;
+}
+
+function holdsEveryChange(news: News, logId: string, since: Snapshot): boolean {
+  const hasDatabaseGoneBack = isAhead(since, news.snapshot);
+  return (
+    news.logId === logId &&
+    !hasDatabaseGoneBack &&
+    !isAhead(news.prunedThrough, since) &&
+    (news.changes?.length ?? 0) < MAX_CHANGES
+  );
+}
+
+/**
+ * Brings the copy to the very moment of the news that it returns. It is `lost` if the log cannot do
+ * that, and `overtaken` if the answer to another question came first with a later change.
+ */
+export async function advance(
+  db: Database,
+  copy: Copy,
+  { viewerId, hidesSwiped }: Question,
+): Promise<News | 'lost' | 'overtaken'> {
+  const { snapshot: since, changesRead: readBefore } = copy.place;
+  const [news] = await findNews(db, { viewerId, hidesSwiped, since });
+  if (!news || !holdsEveryChange(news, copy.logId, since)) return 'lost';
+
+  const changes = news.changes ?? [];
+  const changesRead = readBefore + changes.length;
+  // Older exceptions on newer members could show one who blocked the viewer and then went public.
+  if (changesRead < copy.place.changesRead) return 'overtaken';
+  if (changesRead > copy.place.changesRead) {
+    for (const { memberId, row } of changes) {
+      copy.tree.remove(keyOf(memberId));
+      if (row) copy.tree.add(entryOf(row));
+    }
+  }
+  copy.place = { snapshot: news.snapshot, changesRead };
+  return news;
+}
+
+export async function makeCopy(db: Database): Promise<Copy> {
+  const { tree, bookmark } = await loadMembers(db);
+  const copy = {
+    tree,
+    logId: bookmark.logId,
+    place: { snapshot: bookmark.snapshot, changesRead: 0 },
+  };
+  // Or else each waiting search would fetch all that changed during the load.
+  await advance(db, copy, ABOUT_NOBODY);
+  return copy;
+}
