@@ -1,7 +1,7 @@
 import type { MemberCount } from '@td/core/api/discovery';
 import { ageOn, utcDate } from '@td/core/rules/age';
 import { COUNT_CAP, type Filters } from '@td/core/rules/filters';
-import { foundFrom, type Match } from './mirror/entry';
+import type { Found } from './mirror/entry';
 import type { Mirror } from './mirror/mirror';
 import { firstTierAt } from './mirror/order';
 import { admittedFor, scopeOf, type Searcher } from './search';
@@ -16,7 +16,7 @@ export async function lookAround(mirror: Mirror, viewer: Searcher, now: Date): P
   const { tree, news } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
   const admits = admittedFor(viewer, news, now);
 
-  function first(count: number, filters: Filters, fromKm = 0): Match[] {
+  function first(count: number, filters: Filters, fromKm = 0): Found[] {
     const scope = scopeOf({ list: 'members', viewer, filters, now });
     scope.fromTier = firstTierAt(fromKm);
     return tree.nearest(scope, count, admits);
@@ -28,7 +28,7 @@ export async function lookAround(mirror: Mirror, viewer: Searcher, now: Date): P
       return { count: Math.min(length, COUNT_CAP), capped: length > COUNT_CAP };
     },
     nearest(filters, fromKm) {
-      const [found] = first(1, filters, fromKm).map(foundFrom);
+      const [found] = first(1, filters, fromKm);
       return found && { km: found.km, age: ageOn(found.birthdate, utcDate(now)) };
     },
   };

@@ -1,36 +1,38 @@
 import { distanceKm } from '@td/core/rules/place';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
-import { foundFrom, type Found, type Match } from './mirror/entry';
-import { keyOf } from './mirror/keys';
+import { discoverableBy } from '../members/visibility';
+import type { Found } from './mirror/entry';
+import { compareKeys, keyOf } from './mirror/keys';
 import type { Mirror } from './mirror/mirror';
-import type { Admits } from './mirror/nearest';
 import type { News } from './mirror/news';
-import { kmOf, type Rank } from './mirror/order';
-import type { Scope } from './mirror/scope';
+import type { Rank } from './mirror/order';
+import type { Admits, Scope } from './mirror/scope';
 import { admittedFor, scopeOf, type Search } from './search';
 
 /** A draft is made before the viewer's exceptions are known, so it holds members to spare. */
 export const DRAFT_SIZE = 2 * PAGE_FETCH_SIZE;
 
-const everyone: Admits = () => true;
+/** For the same reason it takes in everyone whom the exceptions could let through. */
+const WIDEST_EXCEPTIONS = { hidden: { has: () => false }, privateLikers: { has: () => true } };
 
 /** The page that a draft holds, unless it is too short or a member in or near it has changed. */
 function pageIn(
-  draft: Match[],
+  draft: Found[],
   scope: Scope,
   { changes }: News,
   admits: Admits,
-): Match[] | undefined {
+): Found[] | undefined {
   const cutOff = draft[DRAFT_SIZE - 1];
-  const reachKm = cutOff ? kmOf(cutOff.tier) + 1 : scope.km;
+  const reachKm = cutOff ? cutOff.km + 1 : scope.km;
   const isOutdated = changes?.some(({ memberId, row }) => {
     const key = keyOf(memberId);
     return (
-      (row && distanceKm(scope, row) < reachKm) || draft.some(({ entry }) => entry.key === key)
+      (row && distanceKm(scope, row) < reachKm) ||
+      draft.some((found) => compareKeys(found.key, key) === 0)
     );
   });
   if (isOutdated) return undefined;
-  const page = draft.filter(({ entry }) => admits(entry)).slice(0, PAGE_FETCH_SIZE);
+  const page = draft.filter(admits).slice(0, PAGE_FETCH_SIZE);
   return cutOff && page.length < PAGE_FETCH_SIZE ? undefined : page;
 }
 
@@ -40,10 +42,10 @@ export async function findPage(mirror: Mirror, search: Search, after?: Rank): Pr
   const scope = scopeOf(search, after);
   const { tree, news, draft } = await mirror.catchUp(
     { viewerId: viewer.id, hidesSwiped: list === 'members' },
-    (earlier) => earlier.nearest(scope, DRAFT_SIZE, everyone),
+    (earlier) => earlier.nearest(scope, DRAFT_SIZE, discoverableBy(viewer, WIDEST_EXCEPTIONS, now)),
   );
   const admits = admittedFor(viewer, news, now);
-  const page =
-    (draft && pageIn(draft, scope, news, admits)) ?? tree.nearest(scope, PAGE_FETCH_SIZE, admits);
-  return page.map(foundFrom);
+  return (
+    (draft && pageIn(draft, scope, news, admits)) ?? tree.nearest(scope, PAGE_FETCH_SIZE, admits)
+  );
 }

@@ -1,15 +1,15 @@
 import { latestBirthdateFor, utcDate, type CalendarDate } from '@td/core/rules/age';
 import { AGE_FILTER, type Filters } from '@td/core/rules/filters';
-import { coverageMask, identityBit } from '@td/core/rules/identity';
+import { coverageMask } from '@td/core/rules/identity';
 import type { Cell } from '@td/core/rules/place';
 import { onlineSince } from '@td/core/rules/presence';
 import { millisecondsInDay } from 'date-fns/constants';
 import { discoverableBy, type Viewer } from '../members/visibility';
-import { keyOf, keysIn } from './mirror/keys';
-import type { Admits } from './mirror/nearest';
+import { keysIn } from './mirror/key-map';
+import { keyOf } from './mirror/keys';
 import type { News } from './mirror/news';
 import { tierOf, type Rank } from './mirror/order';
-import type { Scope } from './mirror/scope';
+import type { Admits, Scope } from './mirror/scope';
 
 export type Searcher = Viewer & Cell;
 export type List = 'members' | 'online';
@@ -34,7 +34,6 @@ export function scopeOf({ list, viewer, filters, now }: Search, after?: Rank): S
     afterKey: after && keyOf(after.memberId),
     km,
     identityMask: coverageMask(identities),
-    interestBit: identityBit(viewer.genderIdentity),
     bornAfter: ageMax === AGE_FILTER.max ? -Infinity : lastBornAged(ageMax + 1, today),
     bornBy: lastBornAged(ageMin, today),
     activeSince: list === 'online' ? onlineSince(now).getTime() : 0,

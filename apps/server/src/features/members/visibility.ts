@@ -100,16 +100,13 @@ export function couldSeeUnblocked(viewer: Viewer, now: Date): RawBuilder<SqlBool
   return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in (${shutOutBy(viewer.id)}))`;
 }
 
-/** The keys of those for whom discovery makes an exception, when one viewer looks. */
-export interface Exceptions {
-  hidden: ReadonlySet<string>;
-  privateLikers: ReadonlySet<string>;
-}
+/** Those for whom discovery makes an exception, when one viewer looks. */
+export type Exception = 'hidden' | 'privateLikers';
 
 /** Subqueries with the `id` of each exception. Public likers, who may be many, are not read. */
 export function exceptionsFor(
   viewerId: Expression<unknown>,
-): Record<keyof Exceptions, RawBuilder<{ id: string }>> {
+): Record<Exception, RawBuilder<{ id: string }>> {
   return {
     hidden: sql`(select ${viewerId} as id union all ${estrangedFrom(viewerId)})`,
     privateLikers: sql`(
@@ -120,8 +117,8 @@ export function exceptionsFor(
   };
 }
 
-interface Discoverable {
-  key: string;
+export interface Discoverable<Key> {
+  key: Key;
   interestMask: number;
   /** In milliseconds, and 0 for a public member. */
   privateUntil: number;
@@ -131,11 +128,11 @@ interface Discoverable {
  * The stricter rule of Matches, Quick Match and Who's Online, which search active, onboarded
  * members in memory.
  */
-export function discoverableBy(
+export function discoverableBy<Key>(
   viewer: Viewer,
-  { hidden, privateLikers }: Exceptions,
+  { hidden, privateLikers }: Record<Exception, { has: (key: Key) => boolean }>,
   now: Date,
-): (member: Discoverable) => boolean {
+): (member: Discoverable<Key>) => boolean {
   const viewerBit = identityBit(viewer.genderIdentity);
   return ({ key, interestMask, privateUntil }) =>
     (interestMask & viewerBit) !== 0 &&

@@ -1,102 +1,148 @@
+import { IDENTITIES } from '@td/core/rules/identity';
 import { distanceKm } from '@td/core/rules/place';
+import { ByteList } from './byte-list';
 import type { Entry } from './entry';
-import type { Key } from './keys';
+import { compareKeys, isKeyAt, readKey, writeKey, type Key } from './keys';
 import { tierOf, type Tier } from './order';
-import type { Scope } from './scope';
+import type { Admits, Scope } from './scope';
 
 const OFFSET = {
-  identityBit: 0,
-  interestMask: 2,
-  born: 4,
-  latCell: 8,
-  lngCell: 10,
-  completeness: 12,
+  born: 0,
+  interestMask: 4,
+  identityBit: 6,
+  lastActiveAt: 8,
   privateUntil: 16,
-  lastActiveAt: 24,
+  key: 24,
+  latCell: 40,
+  lngCell: 42,
+  cardStart: 44,
+  cardLength: 48,
+  completeness: 52,
 };
-const ROW_BYTES = 32;
-const GROWTH = { factor: 1.25, rows: 16 };
+const ROW_BYTES = 53;
 
-/** Neighbouring members, with their numbers side by side, so that a scan follows no pointer. */
+/** A member in scope. It holds only until the bucket next changes. */
+export interface Candidate {
+  tier: Tier;
+  key: Key;
+  bucket: Bucket;
+  row: number;
+}
+
+const runOf = (identityBit: number): number => 31 - Math.clz32(identityBit);
+
+/**
+ * Neighbouring members, packed outside the JavaScript heap. Each identity's rows lie in one run, so
+ * a scan reads only those that it was asked for.
+ */
 export class Bucket {
-  private readonly keys: Key[] = [];
-  private readonly cards: string[] = [];
-  private rows = new DataView(new ArrayBuffer(0));
+  private readonly rows = new ByteList();
+  private readonly cards = new ByteList();
+  private readonly runBytes = IDENTITIES.map(() => 0);
 
   get size(): number {
-    return this.keys.length;
+    return this.rows.length / ROW_BYTES;
   }
 
   add(entry: Entry): void {
-    if (this.size * ROW_BYTES === this.rows.byteLength) {
-      const grown = new Uint8Array(Math.ceil(GROWTH.factor * this.size + GROWTH.rows) * ROW_BYTES);
-      grown.set(new Uint8Array(this.rows.buffer));
-      this.rows = new DataView(grown.buffer);
-    }
-    this.write(this.size, entry);
+    const cardStart = this.cards.length;
+    const cardLength = Buffer.byteLength(entry.card);
+    this.cards.open(cardStart, cardLength);
+    this.cards.bytes.write(entry.card, cardStart);
+
+    const row = this.resizeRun(entry.identityBit, ROW_BYTES) - ROW_BYTES;
+    this.rows.open(row, ROW_BYTES);
+    const { view } = this.rows;
+    writeKey(view, row + OFFSET.key, entry.key);
+    view.setUint16(row + OFFSET.identityBit, entry.identityBit);
+    view.setUint16(row + OFFSET.interestMask, entry.interestMask);
+    view.setInt32(row + OFFSET.born, entry.born);
+    view.setInt16(row + OFFSET.latCell, entry.latCell);
+    view.setInt16(row + OFFSET.lngCell, entry.lngCell);
+    view.setUint8(row + OFFSET.completeness, entry.completeness);
+    view.setFloat64(row + OFFSET.privateUntil, entry.privateUntil);
+    view.setFloat64(row + OFFSET.lastActiveAt, entry.lastActiveAt);
+    view.setInt32(row + OFFSET.cardStart, cardStart);
+    view.setInt32(row + OFFSET.cardLength, cardLength);
   }
 
+  /** The member must be in the bucket. */
   remove(key: Key): void {
-    this.write(this.keys.indexOf(key), this.read(this.size - 1));
-    this.keys.pop();
-    this.cards.pop();
+    const { view } = this.rows;
+    let row = 0;
+    while (!isKeyAt(view, row + OFFSET.key, key)) row += ROW_BYTES;
+
+    const cardStart = view.getInt32(row + OFFSET.cardStart);
+    const cardLength = view.getInt32(row + OFFSET.cardLength);
+    this.resizeRun(view.getUint16(row + OFFSET.identityBit), -ROW_BYTES);
+    this.rows.cut(row, ROW_BYTES);
+    this.cards.cut(cardStart, cardLength);
+    for (let at = OFFSET.cardStart; at < this.rows.length; at += ROW_BYTES) {
+      if (view.getInt32(at) > cardStart) view.setInt32(at, view.getInt32(at) - cardLength);
+    }
   }
 
   entries(): Entry[] {
-    return this.keys.map((_, index) => this.read(index));
+    return Array.from({ length: this.size }, (_, index) => this.read(index * ROW_BYTES));
   }
 
-  /** Reports the members who fit the scope, with all of its first tier. */
-  scan(scope: Scope, onFit: (index: number, tier: Tier) => void): void {
-    const { rows, size } = this;
-    const { identityMask, interestBit, bornAfter, bornBy, activeSince } = scope;
-    for (let index = 0; index < size; index++) {
-      const row = index * ROW_BYTES;
-      const fits =
-        (rows.getUint16(row + OFFSET.identityBit) & identityMask) !== 0 &&
-        rows.getFloat64(row + OFFSET.lastActiveAt) >= activeSince &&
-        rows.getInt32(row + OFFSET.born) > bornAfter &&
-        rows.getInt32(row + OFFSET.born) <= bornBy &&
-        (rows.getUint16(row + OFFSET.interestMask) & interestBit) !== 0;
-      if (!fits) continue;
-
-      const latCell = rows.getInt16(row + OFFSET.latCell);
-      const lngCell = rows.getInt16(row + OFFSET.lngCell);
-      const km = Math.floor(distanceKm(scope, { latCell, lngCell }));
-      const tier = tierOf(km, rows.getUint8(row + OFFSET.completeness));
-      if (km < scope.km && tier >= scope.fromTier) onFit(index, tier);
+  scan(scope: Scope, admits: Admits, onFind: (candidate: Candidate) => void): void {
+    const { view } = this.rows;
+    const { identityMask, bornAfter, bornBy, activeSince } = scope;
+    let end = 0;
+    for (let run = 0; run < this.runBytes.length; run++) {
+      const start = end;
+      end += this.runBytes[run] ?? 0;
+      if ((identityMask & (1 << run)) === 0) continue;
+      for (let row = start; row < end; row += ROW_BYTES) {
+        const born = view.getInt32(row + OFFSET.born);
+        const isActive = view.getFloat64(row + OFFSET.lastActiveAt) >= activeSince;
+        const fits = isActive && born > bornAfter && born <= bornBy;
+        const candidate = fits && this.candidateAt(row, scope, admits);
+        if (candidate) onFind(candidate);
+      }
     }
   }
 
-  read(index: number): Entry {
-    const { rows } = this;
-    const row = index * ROW_BYTES;
+  read(row: number): Entry {
+    const { view } = this.rows;
+    const cardStart = view.getInt32(row + OFFSET.cardStart);
+    const cardEnd = cardStart + view.getInt32(row + OFFSET.cardLength);
     return {
-      key: this.keys[index] ?? '',
-      card: this.cards[index] ?? '',
-      identityBit: rows.getUint16(row + OFFSET.identityBit),
-      interestMask: rows.getUint16(row + OFFSET.interestMask),
-      born: rows.getInt32(row + OFFSET.born),
-      latCell: rows.getInt16(row + OFFSET.latCell),
-      lngCell: rows.getInt16(row + OFFSET.lngCell),
-      completeness: rows.getUint8(row + OFFSET.completeness),
-      privateUntil: rows.getFloat64(row + OFFSET.privateUntil),
-      lastActiveAt: rows.getFloat64(row + OFFSET.lastActiveAt),
+      key: readKey(view, row + OFFSET.key),
+      card: this.cards.bytes.toString(undefined, cardStart, cardEnd),
+      identityBit: view.getUint16(row + OFFSET.identityBit),
+      interestMask: view.getUint16(row + OFFSET.interestMask),
+      born: view.getInt32(row + OFFSET.born),
+      latCell: view.getInt16(row + OFFSET.latCell),
+      lngCell: view.getInt16(row + OFFSET.lngCell),
+      completeness: view.getUint8(row + OFFSET.completeness),
+      privateUntil: view.getFloat64(row + OFFSET.privateUntil),
+      lastActiveAt: view.getFloat64(row + OFFSET.lastActiveAt),
     };
   }
 
-  private write(index: number, entry: Entry): void {
-    const { rows } = this;
-    const row = index * ROW_BYTES;
-    this.keys[index] = entry.key;
-    this.cards[index] = entry.card;
-    rows.setUint16(row + OFFSET.identityBit, entry.identityBit);
-    rows.setUint16(row + OFFSET.interestMask, entry.interestMask);
-    rows.setInt32(row + OFFSET.born, entry.born);
-    rows.setInt16(row + OFFSET.latCell, entry.latCell);
-    rows.setInt16(row + OFFSET.lngCell, entry.lngCell);
-    rows.setUint8(row + OFFSET.completeness, entry.completeness);
-    rows.setFloat64(row + OFFSET.privateUntil, entry.privateUntil);
-    rows.setFloat64(row + OFFSET.lastActiveAt, entry.lastActiveAt);
+  private candidateAt(row: number, scope: Scope, admits: Admits): Candidate | undefined {
+    const { view } = this.rows;
+    const key = readKey(view, row + OFFSET.key);
+    const interestMask = view.getUint16(row + OFFSET.interestMask);
+    const privateUntil = view.getFloat64(row + OFFSET.privateUntil);
+    if (!admits({ key, interestMask, privateUntil })) return undefined;
+
+    const latCell = view.getInt16(row + OFFSET.latCell);
+    const lngCell = view.getInt16(row + OFFSET.lngCell);
+    const km = Math.floor(distanceKm(scope, { latCell, lngCell }));
+    const tier = tierOf(km, view.getUint8(row + OFFSET.completeness));
+    const { fromTier, afterKey } = scope;
+    const wasShown =
+      tier < fromTier || (tier === fromTier && afterKey && compareKeys(key, afterKey) <= 0);
+    return km < scope.km && !wasShown ? { tier, key, bucket: this, row } : undefined;
+  }
+
+  /** Returns where the run now ends. */
+  private resizeRun(identityBit: number, bytes: number): number {
+    const run = runOf(identityBit);
+    this.runBytes[run] = (this.runBytes[run] ?? 0) + bytes;
+    return this.runBytes.reduce((end, length, index) => (index <= run ? end + length : end));
   }
 }

@@ -1,44 +1,26 @@
 /** A member on the way from the database into memory, and from there onto a page. */
-import type { CalendarDate } from '@td/core/rules/age';
 import type { Identity } from '@td/core/rules/identity';
 import type { Cell } from '@td/core/rules/place';
 import type { CardRow } from '../../members/cards';
+import type { Discoverable } from '../../members/visibility';
 import { idOf, keyOf, type Key } from './keys';
-import { kmOf, type Rank, type Tier } from './order';
+import type { Rank } from './order';
 
-/** Times are in milliseconds, and 0 where there is none. */
-export interface Entry extends Cell {
-  key: Key;
+export interface Entry extends Cell, Discoverable<Key> {
   identityBit: number;
-  interestMask: number;
   completeness: number;
   /** In days from 1970. */
   born: number;
-  privateUntil: number;
+  /** In milliseconds, and 0 for never. */
   lastActiveAt: number;
-  /** A `PackedCard` as JSON: one string takes far less memory than an object. */
+  /** The card's texts, one on each line. A member's own words for it never hold a line break. */
   card: string;
 }
 
 /** A row of the view `member_entries`. */
 export type EntryRow = Omit<Entry, 'key'> & { memberId: string };
 
-/** An entry that a search has reached. */
-export interface Match {
-  tier: Tier;
-  entry: Entry;
-}
-
-export type Found = CardRow & Rank;
-
-type PackedCard = [
-  displayName: string,
-  birthdate: CalendarDate,
-  genderIdentity: Identity,
-  identityLabel: string | null,
-  pronouns: string | null,
-  cardPhotoKey: string | null,
-];
+export type Found = CardRow & Rank & Discoverable<Key>;
 
 /** Field by field, since the driver's row objects are slow to extend and to read. */
 export function entryOf(row: EntryRow): Entry {
@@ -56,22 +38,30 @@ export function entryOf(row: EntryRow): Entry {
   };
 }
 
-export function foundFrom({ tier, entry }: Match): Found {
-  const { key, completeness, latCell, lngCell, lastActiveAt, card } = entry;
-  const [displayName, birthdate, genderIdentity, identityLabel, pronouns, cardPhotoKey] =
-    JSON.parse(card) as PackedCard;
+/** Gives one line after another, in under half the time of `split`. */
+function linesOf(text: string): () => string {
+  let end = -1;
+  return () => text.slice(end + 1, (end = text.indexOf('\n', end + 1)));
+}
+
+export function foundFrom(entry: Entry, km: number): Found {
+  const { key, completeness, latCell, lngCell, interestMask, privateUntil } = entry;
+  const nextLine = linesOf(entry.card);
   return {
+    birthdate: nextLine(),
+    genderIdentity: nextLine() as Identity,
+    cardPhotoKey: nextLine() || null,
+    displayName: nextLine(),
+    identityLabel: nextLine() || null,
+    pronouns: nextLine() || null,
     memberId: idOf(key),
-    km: kmOf(tier),
+    lastActiveAt: new Date(entry.lastActiveAt),
+    key,
+    km,
     completeness,
-    displayName,
-    birthdate,
-    genderIdentity,
-    identityLabel,
-    pronouns,
-    cardPhotoKey,
     latCell,
     lngCell,
-    lastActiveAt: new Date(lastActiveAt),
+    interestMask,
+    privateUntil,
   };
 }

@@ -1,14 +1,22 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { compareKeys, idOf, keyOf, keysIn } from './keys';
+import { KeyMap, keysIn } from './key-map';
+import { compareKeys, idOf, keyOf } from './keys';
 
-/** Few digits, so that ids share long starts and make halves of surrogate pairs. */
+/** Few digits, so that ids share long starts, set the sign bits and compete for the same slots. */
 const anyId = fc
-  .string({ unit: fc.constantFrom('0', '8', 'c', 'd', 'f'), minLength: 32, maxLength: 32 })
+  .string({ unit: fc.constantFrom('0', '8', 'f'), minLength: 32, maxLength: 32 })
   .map((hex) => hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'));
 
+/** Some differ only in one digit, wherever that is. */
+const anyIds = fc
+  .array(fc.tuple(anyId, fc.nat(35)), { minLength: 1, maxLength: 40 })
+  .map((drawn) =>
+    drawn.flatMap(([id, at]) => [id, id.slice(0, at) + id.slice(at).replace(/\w/, '1')]),
+  );
+
 it('turns any id into a key and back', () => {
-  fc.assert(fc.property(anyId, (id) => idOf(keyOf(id)) === id));
+  fc.assert(fc.property(fc.oneof(anyId, fc.uuid()), (id) => idOf(keyOf(id)) === id));
 });
 
 it('sorts keys as their ids sort, to the last digit', () => {
@@ -20,12 +28,34 @@ it('sorts keys as their ids sort, to the last digit', () => {
   fc.assert(property);
 });
 
-it('reads the same keys from bytes, and leaves the bytes as they were', () => {
-  const property = fc.property(fc.array(anyId), (ids) => {
-    const hex = ids.join('').replaceAll('-', '');
-    const bytes = Buffer.from(hex, 'hex');
-    expect(keysIn(bytes)).toEqual(new Set(ids.map(keyOf)));
-    expect(bytes.toString('hex')).toBe(hex);
+it('holds what a Map holds, while keys are set and deleted', () => {
+  const anyValue = fc.option(
+    fc.integer().filter((value) => value !== 0),
+    { freq: 3 },
+  );
+  const anySteps = fc.array(fc.tuple(fc.nat(), anyValue), { minLength: 150 });
+  const property = fc.property(anyIds, anySteps, (ids, steps) => {
+    const map = new KeyMap();
+    const model = new Map<string, number | undefined>();
+    for (const [pick, value] of steps) {
+      const id = ids[pick % ids.length];
+      model.set(id, value ?? undefined);
+      if (value === null) map.delete(keyOf(id));
+      else map.set(keyOf(id), value);
+    }
+    expect(ids.map((id) => map.get(keyOf(id)))).toEqual(ids.map((id) => model.get(id)));
+  });
+  fc.assert(property);
+});
+
+it('finds exactly the ids that the database listed', () => {
+  const property = fc.property(anyIds, (ids) => {
+    const listed = ids.filter((_, index) => index % 2 === 0);
+    const bytes = Buffer.from(listed.join('').replaceAll('-', ''), 'hex');
+    // PostgreSQL breaks its base 64 into lines.
+    const keys = keysIn(bytes.toString('base64').replace(/.{76}/g, '$&\n'));
+    expect(ids.map((id) => keys.has(keyOf(id)))).toEqual(ids.map((id) => listed.includes(id)));
+    expect(keysIn(null).has(keyOf(ids[0]))).toBe(false);
   });
   fc.assert(property);
 });

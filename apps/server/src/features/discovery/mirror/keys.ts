@@ -1,37 +1,45 @@
-/**
- * A member's id as eight UTF-16 units. It sorts as the id does, takes less memory than 36
- * characters, and is far quicker to make from the database's bytes.
- */
-export type Key = string;
+/** A member's id as four 32-bit numbers, which are far quicker to store and look up than its text. */
+export type Key = readonly [number, number, number, number];
 
-const UNITS = 8;
-const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+export const KEY_BYTES = 16;
 
-const textOf = (bytes: Buffer): string => bytes.swap16().toString('utf16le');
+export function readKey(view: DataView, at: number): Key {
+  return [view.getInt32(at), view.getInt32(at + 4), view.getInt32(at + 8), view.getInt32(at + 12)];
+}
+
+export function writeKey(view: DataView, at: number, key: Key): void {
+  view.setInt32(at, key[0]);
+  view.setInt32(at + 4, key[1]);
+  view.setInt32(at + 8, key[2]);
+  view.setInt32(at + 12, key[3]);
+}
+
+const gap = (one: number, other: number): number => (one >>> 0) - (other >>> 0);
+
+/** Sorts keys as their ids sort. */
+export function compareKeys(a: Key, b: Key): number {
+  return gap(a[0], b[0]) || gap(a[1], b[1]) || gap(a[2], b[2]) || gap(a[3], b[3]);
+}
+
+export function isKeyAt(view: DataView, at: number, key: Key): boolean {
+  return view.getInt32(at) === key[0] && compareKeys(readKey(view, at), key) === 0;
+}
+
+const wordOf = (hex: string): number => parseInt(hex, 16) | 0;
 
 export function keyOf(id: string): Key {
-  return textOf(Buffer.from(id.replaceAll('-', ''), 'hex'));
+  return [
+    wordOf(id.slice(0, 8)),
+    wordOf(id.slice(9, 13) + id.slice(14, 18)),
+    wordOf(id.slice(19, 23) + id.slice(24, 28)),
+    wordOf(id.slice(28)),
+  ];
 }
 
-/** The keys of ids whose bytes are laid end to end. */
-export function keysIn(ids: Uint8Array | null): Set<Key> {
-  const keys = new Set<Key>();
-  const text = ids ? textOf(Buffer.from(ids)) : '';
-  for (let at = 0; at < text.length; at += UNITS) keys.add(text.slice(at, at + UNITS));
-  return keys;
-}
+const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+const low = (word: number): string => `${HEX[(word >> 8) & 255] ?? ''}${HEX[word & 255] ?? ''}`;
+const high = (word: number): string => low(word >> 16);
 
-const hex = (key: Key, at: number): string =>
-  `${HEX[key.charCodeAt(at) >> 8] ?? ''}${HEX[key.charCodeAt(at) & 255] ?? ''}`;
-
-export function idOf(key: Key): string {
-  const start = `${hex(key, 0)}${hex(key, 1)}-${hex(key, 2)}-${hex(key, 3)}`;
-  return `${start}-${hex(key, 4)}-${hex(key, 5)}${hex(key, 6)}${hex(key, 7)}`;
-}
-
-/** The `<` operator is many times slower on text that is not Latin-1. */
-export function compareKeys(one: Key, other: Key): number {
-  let at = 0;
-  while (at < UNITS - 1 && one.charCodeAt(at) === other.charCodeAt(at)) at++;
-  return one.charCodeAt(at) - other.charCodeAt(at);
+export function idOf([a, b, c, d]: Key): string {
+  return `${high(a)}${low(a)}-${high(b)}-${low(b)}-${high(c)}-${low(c)}${high(d)}${low(d)}`;
 }

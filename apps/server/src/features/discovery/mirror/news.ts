@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { defineStatement } from '../../../platform/database/statement';
-import { exceptionsFor, type Exceptions } from '../../members/visibility';
+import { exceptionsFor, type Exception } from '../../members/visibility';
 import type { EntryRow } from './entry';
 import { BOOKMARK, type Bookmark } from './log';
 import type { Snapshot } from './snapshot';
@@ -13,14 +13,14 @@ export interface Question {
   hidesSwiped: boolean;
 }
 
-/** Each list of exceptions is the bytes of its ids, end to end. */
-export interface News extends Bookmark, Record<keyof Exceptions, Uint8Array | null> {
+/** Each list of exceptions is the bytes of its ids, end to end, in base 64. */
+export interface News extends Bookmark, Record<Exception, string | null> {
   /** The row is null for a member who is not discoverable now. */
   changes: { memberId: string; row: EntryRow | null }[] | null;
 }
 
 const idsIn = (query: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`(select string_agg(uuid_send(id), '') from ${query} ids)`;
+  sql`(select encode(string_agg(uuid_send(id), ''), 'base64') from ${query} ids)`;
 
 const changesSince = (snapshot: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   case when exists (select from member_changes where changed_in >= pg_snapshot_xmin(${snapshot}))

@@ -1,4 +1,5 @@
 import type { Cell } from '@td/core/rules/place';
+import type { Discoverable } from '../../members/visibility';
 import type { Key } from './keys';
 import type { Tier } from './order';
 
@@ -10,9 +11,10 @@ export interface Scope extends Cell {
   /** Members are under this far away. */
   km: number;
   identityMask: number;
-  /** Members are interested in this identity. */
-  interestBit: number;
   bornAfter: number;
   bornBy: number;
   activeSince: number;
 }
+
+/** Whether the viewer may be shown a member who is in scope. */
+export type Admits = (member: Discoverable<Key>) => boolean;

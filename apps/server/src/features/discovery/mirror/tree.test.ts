@@ -2,7 +2,7 @@ import { distanceKm, type Cell } from '@td/core/rules/place';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyCell, between, placed } from '../../../../test/anywhere';
-import type { Entry } from './entry';
+import { foundFrom, type Entry } from './entry';
 import { keyOf } from './keys';
 import { firstTierAt } from './order';
 import type { Scope } from './scope';
@@ -12,11 +12,12 @@ const SIZE = 8 * BUCKET_SIZE;
 
 const anyMember = fc.record({
   id: fc.noBias(fc.uuid()),
+  name: fc.string({ unit: 'grapheme' }),
   north: between(-500, 500),
   east: between(-500, 500),
   // More share the centre's cell than a bucket holds.
   scale: fc.noBias(fc.constantFrom(0, 0.01, 0.1, 1)),
-  identityBit: between(0, 2).map((shift) => 1 << shift),
+  identityBit: between(0, 7).map((shift) => 1 << shift),
   interestMask: between(1, 3),
   completeness: fc.noBias(fc.constantFrom(0, 60, 100)),
   born: between(-9000, 9000),
@@ -28,26 +29,26 @@ const anySearch = fc.record({
   scale: fc.constantFrom(0, 0.01, 1),
   fromKm: fc.oneof(fc.constant(0), between(0, 300)),
   km: between(5, 500),
-  identityMask: between(1, 7),
-  interestBit: between(1, 2),
+  identityMask: fc.oneof(between(1, 255), fc.constant(255)),
   bornAfter: fc.oneof(fc.constant(-Infinity), between(-9000, 0)),
   bornBy: between(-3000, 9000),
   activeSince: between(0, 2),
   count: fc.constantFrom(1, 31, SIZE),
 });
 
-const admits = ({ privateUntil }: Entry) => privateUntil % 5 > 0;
+const admits = ({ interestMask, privateUntil }: Entry) => interestMask > 1 && privateUntil % 5 > 0;
 
 function bruteForce(entries: Iterable<Entry>, scope: Scope, fromKm: number) {
   const kmTo = (cell: Cell) => Math.floor(distanceKm(scope, cell));
   return [...entries]
     .filter((entry) => kmTo(entry) >= fromKm && kmTo(entry) < scope.km && admits(entry))
     .filter((entry) => entry.identityBit & scope.identityMask)
-    .filter((entry) => entry.interestMask & scope.interestBit)
     .filter(({ born }) => born > scope.bornAfter && born <= scope.bornBy)
     .filter(({ lastActiveAt }) => lastActiveAt >= scope.activeSince)
+    .map((entry) => foundFrom(entry, kmTo(entry)))
     .sort(
-      (a, b) => kmTo(a) - kmTo(b) || b.completeness - a.completeness || (a.card < b.card ? -1 : 1),
+      (a, b) =>
+        a.km - b.km || b.completeness - a.completeness || (a.memberId < b.memberId ? -1 : 1),
     );
 }
 
@@ -68,7 +69,8 @@ it('finds what a scan of everyone finds, while members join, move and leave', ()
         truth.delete(id);
         if (index >= SIZE && index % 3 === 0) continue;
         const cell = placed(centre, { north, east, scale });
-        const entry = { ...member, ...cell, key: keyOf(id), card: id, privateUntil: index };
+        const card = `1990-01-01\nagender\n${id}\n${member.name}\n\n\n`;
+        const entry = { ...member, ...cell, key: keyOf(id), card, privateUntil: index };
         tree.add(entry);
         truth.set(id, entry);
       }
@@ -80,9 +82,8 @@ it('finds what a scan of everyone finds, while members join, move and leave', ()
           fromTier: firstTierAt(fromKm),
           afterKey: undefined,
         };
-        const found = tree.nearest(scope, count, admits).map(({ entry }) => entry.card);
-        const expected = bruteForce(truth.values(), scope, fromKm).slice(0, count);
-        expect(found).toEqual(expected.map(({ card }) => card));
+        const found = tree.nearest(scope, count, admits);
+        expect(found).toEqual(bruteForce(truth.values(), scope, fromKm).slice(0, count));
         mostFound = Math.max(mostFound, found.length);
       }
     },

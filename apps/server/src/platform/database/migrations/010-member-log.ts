@@ -20,9 +20,8 @@ select member_id as "memberId", identity_bit as "identityBit", interest_mask as 
   completeness, birthdate - date 'epoch' as born, lat_cell as "latCell", lng_cell as "lngCell",
   coalesce(round(date_part('epoch', private_until) * 1000), 0) as "privateUntil",
   coalesce(round(date_part('epoch', last_active_at) * 1000), 0) as "lastActiveAt",
-  array_to_json(array[
-    display_name, birthdate::text, gender_identity, identity_label, pronouns, card_photo_key::text
-  ])::text as card
+  format(repeat('%s' || chr(10), 6),
+    birthdate, gender_identity, card_photo_key, display_name, identity_label, pronouns) as card
 from discoverable_members;
 
 -- Who was changed by which transaction, for a few minutes. Writers only add to it, so never wait.
