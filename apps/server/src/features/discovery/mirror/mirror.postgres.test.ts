@@ -11,6 +11,7 @@ import type { Database } from '../../../platform/database/database';
 import { createMirror, type Mirror } from './mirror';
 
 const server = setUpServer();
+const POOL_SIZE = 10;
 
 const namesIn = async (mirror: Mirror) =>
   (await seenIn(mirror, server.clock.now())).map(({ displayName }) => displayName).sort();
@@ -72,6 +73,18 @@ it('drafts while it waits for an answer', async () => {
   const makeDraft = vi.fn(() => 'a draft');
   holdNextAnswer(() => vi.waitFor(() => expect(makeDraft).toHaveBeenCalled()));
   expect((await mirror.catchUp(undefined, makeDraft)).draft).toBe('a draft');
+});
+
+it('does not fetch a backlog again for each search that queued for a connection', async () => {
+  const member = await server.addMember();
+  const mirror = createMirror(server.db);
+  await mirror.catchUp();
+  await rename(server.db, member, 'Renamed');
+
+  const answers = await Promise.all(Array.from({ length: 100 }, () => mirror.catchUp()));
+  const withBacklog = answers.filter(({ news }) => news.changes).length;
+  expect(withBacklog).toBeGreaterThan(0);
+  expect(withBacklog).toBeLessThanOrEqual(POOL_SIZE);
 });
 
 it('shows each change to the very next search, while others change and search', async () => {

@@ -43,11 +43,13 @@ export function createMirror(database: Database): Mirror {
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
         const copy = await used;
-        const asked = advance(db, copy, question);
-        // By the event loop's next turn the query has gone out.
-        const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
-        const draft = isWaiting ? makeDraft(copy.tree) : undefined;
-        const news = await asked;
+        // The connection comes first, or each search in a queue for one would fetch the same backlog.
+        const { draft, news } = await db.connection().execute(async (connection) => {
+          const asked = advance(connection, copy, question);
+          // By the event loop's next turn the query has gone out.
+          const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
+          return { draft: isWaiting ? makeDraft(copy.tree) : undefined, news: await asked };
+        });
         if (typeof news === 'object') return { tree: copy.tree, news, draft };
         // Another search may have started the new load already.
         if (news === 'lost' && current === used) current = undefined;
