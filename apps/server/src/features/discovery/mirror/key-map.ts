@@ -1,4 +1,4 @@
-import { isKeyAt, KEY_BYTES, readKey, writeKey, type Key } from './keys';
+import { hashOf, isKeyAt, KEY_BYTES, readKey, writeKey, type Key } from './keys';
 
 /** A slot holds a key and then its value. */
 const SLOT_BYTES = KEY_BYTES + 4;
@@ -63,10 +63,10 @@ export class KeyMap {
     }
   }
 
-  /** The key's slot, or else the free one where it would go. Ids are random, so need no mixing. */
+  /** The key's slot, or else the free one where it would go. */
   private slotFor(key: Key): number {
     const { slots } = this;
-    let slot = this.wrapped(key[0] ^ key[3]);
+    let slot = this.wrapped(hashOf(key));
     while (valueAt(slots, slot) !== FREE && !isKeyAt(slots, slot * SLOT_BYTES, key)) {
       slot = this.wrapped(slot + 1);
     }

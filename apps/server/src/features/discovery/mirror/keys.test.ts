@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { KeyMap, keysIn } from './key-map';
-import { compareKeys, idOf, keyOf } from './keys';
+import { compareKeys, hashOf, idOf, keyOf } from './keys';
 
-/** Few digits, so that ids share long starts, set the sign bits and compete for the same slots. */
+const dashed = (hex: string) => hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+/** Few digits, so that ids share long starts and set the sign bits. */
 const anyId = fc
   .string({ unit: fc.constantFrom('0', '8', 'f'), minLength: 32, maxLength: 32 })
-  .map((hex) => hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'));
+  .map(dashed);
 
 /** Some differ only in one digit, wherever that is. */
 const anyIds = fc
@@ -26,6 +28,15 @@ it('sorts keys as their ids sort, to the last digit', () => {
     expect(Math.sign(compareKeys(keyOf(one), keyOf(other)))).toBe(expected);
   });
   fc.assert(property);
+});
+
+it.each([0, 4, 8, 12, 16, 20, 24, 28])('spreads ids that differ only from digit %i', (at) => {
+  const slots = Array.from({ length: 4096 }, (_, number) => {
+    const hex = ('0'.repeat(at) + number.toString(16).padStart(3, '0')).padEnd(32, '0');
+    return hashOf(keyOf(dashed(hex))) & 4095;
+  });
+  // Chance fills about 2,600 of them.
+  expect(new Set(slots).size).toBeGreaterThan(2300);
 });
 
 it('holds what a Map holds, while keys are set and deleted', () => {

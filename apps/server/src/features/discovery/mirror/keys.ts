@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 /** A member's id as four 32-bit numbers, which are far quicker to store and look up than its text. */
 export type Key = readonly [number, number, number, number];
 
@@ -23,6 +25,19 @@ export function compareKeys(a: Key, b: Key): number {
 
 export function isKeyAt(view: DataView, at: number, key: Key): boolean {
   return view.getInt32(at) === key[0] && compareKeys(readKey(view, at), key) === 0;
+}
+
+/** A member can block any id, and must not be able to choose ids that share a hash. */
+const HASH_SEED = randomInt(2 ** 31);
+
+function mix(hash: number, word: number): number {
+  const stirred = Math.imul(hash ^ word ^ ((hash ^ word) >>> 16), 0x85ebca6b);
+  const again = Math.imul(stirred ^ (stirred >>> 13), HASH_SEED | 1);
+  return again ^ (again >>> 16);
+}
+
+export function hashOf(key: Key): number {
+  return mix(mix(mix(mix(HASH_SEED, key[0]), key[1]), key[2]), key[3]);
 }
 
 const wordOf = (hex: string): number => parseInt(hex, 16) | 0;
