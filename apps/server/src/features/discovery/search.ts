@@ -41,7 +41,10 @@ export function scopeOf({ list, viewer, filters, now }: Search, after?: Rank): S
 }
 
 /** Who may be shown to the viewer, given the exceptions in the database's news. */
-export function admittedFor(viewer: Viewer, { hidden, privateLikers }: News, now: Date): Admits {
-  const exceptions = { hidden: keysIn(hidden), privateLikers: keysIn(privateLikers) };
+export function admittedFor(viewer: Viewer, news: News, now: Date): Admits {
+  const exceptions = {
+    hidden: keysIn(news.hidden, news.swiped),
+    privateLikers: keysIn(news.privateLikers),
+  };
   return discoverableBy(viewer, exceptions, now);
 }

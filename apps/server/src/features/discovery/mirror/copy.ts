@@ -31,23 +31,25 @@ function holdsEveryChange(news: News, logId: string, since: Snapshot): boolean {
   );
 }
 
-/**
- * Brings the copy to the very moment of the news that it returns. It is `lost` if the log cannot do
- * that, and `overtaken` if the answer to another question came first with a later change.
- */
+export interface Progress {
+  news: News;
+  /** The answer to another question came first, with a later change. */
+  isOvertaken: boolean;
+}
+
+/** Brings the copy up to the moment of the news. It is `lost` if the log cannot do that. */
 export async function advance(
   db: Database,
   copy: Copy,
   { viewerId, hidesSwiped }: Question,
-): Promise<News | 'lost' | 'overtaken'> {
+): Promise<Progress | 'lost'> {
   const { snapshot: since, changesRead: readBefore } = copy.place;
   const [news] = await findNews(db, { viewerId, hidesSwiped, since });
   if (!news || !holdsEveryChange(news, copy.logId, since)) return 'lost';
 
   const changes = news.changes ?? [];
   const changesRead = readBefore + changes.length;
-  // Older exceptions on newer members could show one who blocked the viewer and then went public.
-  if (changesRead < copy.place.changesRead) return 'overtaken';
+  if (changesRead < copy.place.changesRead) return { news, isOvertaken: true };
   if (changesRead > copy.place.changesRead) {
     for (const { memberId, row } of changes) {
       copy.tree.remove(keyOf(memberId));
@@ -55,7 +57,7 @@ export async function advance(
     }
   }
   copy.place = { snapshot: news.snapshot, changesRead };
-  return news;
+  return { news, isOvertaken: false };
 }
 
 export async function makeCopy(db: Database): Promise<Copy> {

@@ -79,9 +79,13 @@ export class KeyMap {
   }
 }
 
-/** The keys of ids whose bytes are laid end to end, in base 64. */
-export function keysIn(ids: string | null): KeyMap {
-  const { buffer, byteOffset, length } = Buffer.from(ids ?? '', 'base64');
+/** Ids whose bytes are laid end to end, in base 64. */
+export type IdList = string | null;
+
+export function keysIn(...lists: IdList[]): KeyMap {
+  const { buffer, byteOffset, length } = Buffer.concat(
+    lists.map((ids) => Buffer.from(ids ?? '', 'base64')),
+  );
   const view = new DataView(buffer, byteOffset, length);
   const keys = new KeyMap(length / KEY_BYTES);
   for (let at = 0; at < length; at += KEY_BYTES) keys.set(readKey(view, at));

@@ -3,11 +3,13 @@ import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startPostgres } from '../../../../../../tooling/postgres';
 import { openTestDatabase } from '../../../../test/database';
-import { block } from '../../../../test/likes';
+import { block, pass } from '../../../../test/likes';
 import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
 import type { Database } from '../../../platform/database/database';
+import { keysIn } from './key-map';
+import { keyOf } from './keys';
 import { createMirror, type Mirror } from './mirror';
 
 const server = setUpServer();
@@ -35,16 +37,23 @@ it('catches a change that began before another but was committed after it', asyn
 /** A mirror whose next answer is held up on its way, for as long as `meanwhile` takes. */
 async function onSlowNetwork() {
   const delays: (() => Promise<unknown>)[] = [];
+  const answers: unknown[] = [];
   const db = server.db.withoutPlugins().withPlugin({
     transformQuery: ({ node }) => node,
     async transformResult({ result }) {
+      answers.push(...result.rows);
       await delays.shift()?.();
       return result;
     },
   });
   const mirror = createMirror({ withoutPlugins: () => db } as Database);
   await mirror.catchUp();
-  return { mirror, holdNextAnswer: (meanwhile: () => Promise<unknown>) => delays.push(meanwhile) };
+  answers.length = 0;
+  return {
+    mirror,
+    answers,
+    holdNextAnswer: (meanwhile: () => Promise<unknown>) => delays.push(meanwhile),
+  };
 }
 
 it('is not set back by an old answer that arrives late', async () => {
@@ -66,6 +75,17 @@ it('never shows a member who blocked the viewer and went public during the searc
   });
   expect(await seenIn(mirror, server.clock.now(), viewer.id)).toEqual([]);
   expect(await namesIn(mirror)).toHaveLength(1);
+});
+
+it('keeps the swipes of an overtaken search, and does not read them again', async () => {
+  const [viewer, member] = [await server.addMember(), await server.addMember()];
+  await pass(viewer, member);
+  const { mirror, answers, holdNextAnswer } = await onSlowNetwork();
+  holdNextAnswer(() => member.call(profilesApi.heartbeat).then(() => mirror.catchUp()));
+
+  const { news } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
+  expect(keysIn(news.swiped).has(keyOf(member.id))).toBe(true);
+  expect(answers).toMatchObject([{ swiped: news.swiped }, { swiped: null }, { swiped: null }]);
 });
 
 it('drafts while it waits for an answer', async () => {

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../../../platform/database/database';
-import { ABOUT_NOBODY, advance, makeCopy, type Copy } from './copy';
+import { ABOUT_NOBODY, advance, makeCopy, type Copy, type Progress } from './copy';
+import type { IdList } from './key-map';
 import type { News, Question } from './news';
 import type { MemberTree } from './tree';
 
@@ -26,6 +27,21 @@ export interface Mirror {
   ) => Promise<Answer<Draft>>;
 }
 
+/** The connection comes first, or each search in a queue for one would fetch the same backlog. */
+function ask<Draft>(
+  db: Database,
+  copy: Copy,
+  question: Question,
+  makeDraft?: (tree: MemberTree) => Draft,
+): Promise<{ draft: Draft | undefined; progress: Progress | 'lost' }> {
+  return db.connection().execute(async (connection) => {
+    const asked = advance(connection, copy, question);
+    // By the event loop's next turn the query has gone out.
+    const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
+    return { draft: isWaiting ? makeDraft(copy.tree) : undefined, progress: await asked };
+  });
+}
+
 export function createMirror(database: Database): Mirror {
   // Its queries name their own columns, and renaming every row's would slow the load.
   const db = database.withoutPlugins();
@@ -39,20 +55,23 @@ export function createMirror(database: Database): Mirror {
   }
 
   return {
-    async catchUp(question = ABOUT_NOBODY, makeDraft) {
+    async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY, makeDraft) {
+      // Read only once: a long list would make every attempt slow enough to be overtaken.
+      let swiped: IdList = null;
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
         const copy = await used;
-        // The connection comes first, or each search in a queue for one would fetch the same backlog.
-        const { draft, news } = await db.connection().execute(async (connection) => {
-          const asked = advance(connection, copy, question);
-          // By the event loop's next turn the query has gone out.
-          const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
-          return { draft: isWaiting ? makeDraft(copy.tree) : undefined, news: await asked };
-        });
-        if (typeof news === 'object') return { tree: copy.tree, news, draft };
-        // Another search may have started the new load already.
-        if (news === 'lost' && current === used) current = undefined;
+        const question: Question = { viewerId, hidesSwiped: hidesSwiped && !swiped };
+        const { draft, progress } = await ask(db, copy, question, makeDraft);
+        if (progress === 'lost') {
+          // Another search may have started the new load already.
+          if (current === used) current = undefined;
+          continue;
+        }
+        const { news, isOvertaken } = progress;
+        swiped ??= news.swiped;
+        // Older exceptions on newer members could show one who blocked the viewer, then went public.
+        if (!isOvertaken) return { tree: copy.tree, news: { ...news, swiped }, draft };
       }
       throw new Error('The members changed faster than they could be read.');
     },

@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { defineStatement } from '../../../platform/database/statement';
 import { exceptionsFor, type Exception } from '../../members/visibility';
 import type { EntryRow } from './entry';
+import type { IdList } from './key-map';
 import { BOOKMARK, type Bookmark } from './log';
 import type { Snapshot } from './snapshot';
 
@@ -13,8 +14,7 @@ export interface Question {
   hidesSwiped: boolean;
 }
 
-/** Each list of exceptions is the bytes of its ids, end to end, in base 64. */
-export interface News extends Bookmark, Record<Exception, string | null> {
+export interface News extends Bookmark, Record<Exception | 'swiped', IdList> {
   /** The row is null for a member who is not discoverable now. */
   changes: { memberId: string; row: EntryRow | null }[] | null;
 }
@@ -31,13 +31,12 @@ export const findNews = defineStatement<Question & { since: Snapshot }, News>(
   { viewerId: 'uuid', hidesSwiped: 'boolean', since: 'pg_snapshot' },
   ($) => {
     const { hidden, privateLikers } = exceptionsFor($.viewerId);
-    const hiddenOrSwiped = sql`(
-      ${hidden} union all
-      select to_user from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}
+    const swiped = sql`(
+      select to_user as id from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}
     )`;
     return sql`
-      select bookmark.*, ${changesSince($.since)} as changes, ${idsIn(hiddenOrSwiped)} as hidden,
-        ${idsIn(privateLikers)} as "privateLikers"
+      select bookmark.*, ${changesSince($.since)} as changes, ${idsIn(hidden)} as hidden,
+        ${idsIn(privateLikers)} as "privateLikers", ${idsIn(swiped)} as swiped
       from (${BOOKMARK}) bookmark`;
   },
 );
