@@ -127,3 +127,22 @@ test('offline, a banner stays and swiping waits for the connection', async ({
   await expect(page.getByRole('alert')).toBeHidden();
   await expect.poll(() => swipeOn(me, ada)).toBe('like');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap that opens a profile presses nothing on it', async ({ server, page, signIn }) => {
+    const me = await server.addMember();
+    const bo = await server.addMember({ displayName: 'Bo' });
+    await signIn(me, `members/${bo.id}`);
+    const like = await button(page, 'Like').boundingBox();
+    await page.goto('/app/quick-match');
+    await card(page, 'Bo').tap({ trial: true });
+
+    await page.touchscreen.tap(like.x + like.width / 2, like.y + like.height / 2);
+
+    await expect(heading(page, 'Looking for')).toBeVisible();
+    await button(page, 'Pass').tap();
+    await expect.poll(() => swipeOn(me, bo)).toBe('pass');
+  });
+});

@@ -84,6 +84,8 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
         onAccessibilityAction={({ nativeEvent }) =>
           actions[nativeEvent.actionName as keyof typeof actions].run()
         }
+        // A browser follows a touch with a click, which would press Like on the profile it opened.
+        onTouchEnd={(touch) => touch.preventDefault()}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         style={[StyleSheet.absoluteFill, styles.card, !onTop && styles.inert, motion.card]}
       >
