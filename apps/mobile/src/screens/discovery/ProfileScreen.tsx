@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
@@ -8,7 +8,6 @@ import { Skeleton } from '../../components/common/Skeleton';
 import { ProfileView } from '../../components/discovery/ProfileView';
 import { MemberMenu } from '../../components/safety/MemberMenu';
 import { sizes } from '../../constants/theme';
-import { forgetMember } from '../../hooks/forgetMember';
 import { useMember } from '../../hooks/useMember';
 import { openedCard } from '../../hooks/useOpenProfile';
 import { t } from '../../i18n';
@@ -20,12 +19,7 @@ export function ProfileScreen({ route }: StaticScreenProps<{ memberId: string }>
   const member = profile ?? openedCard(memberId);
 
   // An id that is not one comes from a mistyped address.
-  const unavailable = isFailure(error, 'unavailable', 'invalid');
-  useEffect(() => {
-    if (unavailable) forgetMember(memberId);
-  }, [unavailable, memberId]);
-
-  if (unavailable) {
+  if (isFailure(error, 'unavailable', 'invalid')) {
     return (
       // Someone who has just blocked the viewer, or left, can still be reported.
       <Screen back action={member && <MemberMenu member={member} />}>

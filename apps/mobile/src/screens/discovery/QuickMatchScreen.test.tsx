@@ -72,6 +72,26 @@ test('a member who has become unavailable does not come back', async () => {
   expect(await topCard('Bo')).toBeOnTheScreen();
 });
 
+test('a card leaves the deck once its profile is refused, also after an undo', async () => {
+  const gone = [bo.id];
+  server.on(discoveryApi.member, ({ path }) =>
+    gone.some((id) => path.endsWith(id)) ? refusal('unavailable') : { about: '', photos: [] },
+  );
+  server.on(likesApi.swipe, () => ({ matched: false }));
+  server.on(likesApi.undo, () => ({ member: ada }));
+  await openDeck();
+  server.on(discoveryApi.members, () => ({ items: [cy], nextCursor: null }));
+
+  press('Pass');
+  expect(await topCard('Cy')).toBeOnTheScreen();
+  press('Undo');
+  await topCard('Ada');
+  gone.push(ada.id);
+  act(() => invalidate('members'));
+
+  expect(await topCard('Cy')).toBeOnTheScreen();
+});
+
 test('a refresh neither swaps the top card nor brings back one that a screen reader swiped', async () => {
   server.on(likesApi.swipe, () => ({ matched: false }));
   await openDeck();
