@@ -69,6 +69,28 @@ test('filters work by keyboard, count as they change, and are kept', async ({
   await expect(button(page, 'Remove filter: 40 km')).toBeVisible();
 });
 
+test('age thumbs that lie on each other part in either direction', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  await signIn(await server.addMember({ filterAgeMin: 50, filterAgeMax: 50 }), 'matches');
+  const oldest = page.getByRole('slider', { name: 'Oldest age' });
+
+  for (const { grabbedAt, draggedTo, ages } of [
+    { grabbedAt: 2, draggedTo: 385, ages: '50+' },
+    { grabbedAt: 42, draggedTo: 5, ages: '18–50' },
+  ]) {
+    await button(page, 'Filters').click();
+    await oldest.hover({ position: { x: grabbedAt, y: 22 } });
+    await page.mouse.down();
+    await page.mouse.move(draggedTo, (await oldest.boundingBox()).y + 22, { steps: 40 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog').getByText(ages)).toBeVisible();
+    await button(page, 'Close').click();
+  }
+});
+
 test('Widen names the smallest change, and another town is offered when none helps', async ({
   server,
   page,

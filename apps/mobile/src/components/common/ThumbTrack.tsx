@@ -54,7 +54,11 @@ export function ThumbTrack({ min, max, thumbs, onCommit }: Props): ReactNode {
     .runOnJS(true)
     .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .onStart(({ x }) => held.set(nearest(x)))
-    .onUpdate(({ x }) => move(held.get(), valueAt(x)))
+    .onUpdate(({ x }) => {
+      // Once the two have met, the finger takes whichever can follow it.
+      if (first.value === second?.value) held.set(nearest(x));
+      move(held.get(), valueAt(x));
+    })
     .onEnd(({ x }) => commit(held.get(), valueAt(x)));
   const tap = Gesture.Tap()
     .runOnJS(true)
