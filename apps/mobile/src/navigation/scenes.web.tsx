@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 // Under an opaque screen the one before loses its size, and its list its scroll position.
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
@@ -11,9 +11,21 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 const SHOWN = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
 const COVERED = { ...SHOWN, visibility: 'hidden' } as const;
 
-/** A covered screen or tab keeps its layout, but is out of the keyboard's reach. */
+/** A covered screen or tab is out of the keyboard's reach, and returns with its layout and focus. */
 function Scene({ children }: { children: ReactElement }): ReactElement {
-  return <div style={useIsFocused() ? SHOWN : COVERED}>{children}</div>;
+  const shown = useIsFocused();
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    // A tab that was just chosen keeps the focus.
+    if (shown && document.activeElement === document.body)
+      lastFocused.current?.focus({ preventScroll: true });
+  }, [shown]);
+
+  return (
+    <div style={shown ? SHOWN : COVERED} onFocus={({ target }) => (lastFocused.current = target)}>
+      {children}
+    </div>
+  );
 }
 
 export function sceneLayout({ children }: { children: ReactElement }): ReactElement {

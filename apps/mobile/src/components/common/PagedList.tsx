@@ -6,6 +6,7 @@ import { colors, sizes, space } from '../../constants/theme';
 import { whenEmpty, type Paged } from '../../hooks/usePagedQuery';
 import { showFailure } from '../../store/toast';
 import { ErrorState } from './ErrorState';
+import { ListCell } from './ListCell';
 import { ListSkeleton, NextPage } from './PagedListStates';
 
 const SCREENS_AHEAD = 2;
@@ -93,6 +94,7 @@ function Items<Item>({
       overrideItemLayout={(layout, item) => {
         layout.span = isWide?.(item) ? columns : 1;
       }}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <View style={styles.cell}>{header}</View> : null}
       ListFooterComponent={

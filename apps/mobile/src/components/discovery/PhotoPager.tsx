@@ -22,15 +22,21 @@ export function PhotoPager({ member, photos }: Props): ReactNode {
   const animated = !useReducedMotion();
   const pager = useRef<ScrollView>(null);
   const [shown, setShown] = useState(0);
+  // Previous then stays on the first photo too, where it may have the focus.
+  const [hasTurned, setHasTurned] = useState(false);
   const pages = photos?.length ? photos : [member.photo];
   const total = pages.length;
-  const turn = (by: number): void =>
+  const turn = (by: number): void => {
+    setHasTurned(true);
     pager.current?.scrollTo({ x: ((shown + by + total) % total) * width, animated });
+  };
 
   return (
     <View style={StyleSheet.absoluteFill}>
       <ScrollView
         ref={pager}
+        role="group"
+        aria-label={t('discovery.photos.all', { name: member.displayName })}
         horizontal
         pagingEnabled
         tabIndex={total > 1 ? 0 : undefined}
@@ -60,7 +66,7 @@ export function PhotoPager({ member, photos }: Props): ReactNode {
       <PhotoSteps total={total} current={shown} style={{ top: top + space.sm }} />
       {total > 1 && (
         <View style={[StyleSheet.absoluteFill, styles.arrows]}>
-          {shown > 0 ? (
+          {shown > 0 || hasTurned ? (
             <IconButton
               look="onPhoto"
               icon="chevron-back"

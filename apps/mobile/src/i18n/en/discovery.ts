@@ -83,6 +83,7 @@ export const discovery = {
     dismiss: 'Keep browsing',
   },
   photos: {
+    all: 'Photos of {{name}}',
     next: 'Next photo',
     previous: 'Previous photo',
     position: 'Photo {{position}} of {{total}} of {{name}}',
