@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
+import { confineDirection } from './direction';
 import { account } from './en/account';
 import { billing } from './en/billing';
 import { chat } from './en/chat';
@@ -37,8 +38,8 @@ void i18n.init({
   lng: getLocales()[0].languageCode ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
-  // Text is never rendered as markup, so names need no escaping.
-  interpolation: { escapeValue: false },
+  // Text is never rendered as markup, so a name's direction is all that can leak out of it.
+  interpolation: { escape: confineDirection },
 });
 
 /** The language is chosen once, at start, so this needs no hook. */

@@ -2,6 +2,7 @@ import type { Card } from '@td/core/api/shapes';
 import { coveredIdentities, IDENTITIES, type Identity } from '@td/core/rules/identity';
 import type { DistanceBand } from '@td/core/rules/place';
 import { t } from '.';
+import { confineDirection } from './direction';
 
 export function nameAndAge({ displayName, age }: Pick<Card, 'displayName' | 'age'>): string {
   return t('common.member.nameAndAge', { name: displayName, age });
@@ -45,7 +46,7 @@ export function bandPhrase(band: DistanceBand): string {
 
 /** "Non-binary · they/them · 5 km", without the parts that are missing. */
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.flatMap((fact) => (fact ? confineDirection(fact) : [])).join(' · ');
 }
 
 /** What a screen reader says for a tile or a row. */

@@ -1,6 +1,8 @@
 import { memberText } from '@td/core/rules/text';
 import { z } from 'zod';
+import { t } from '.';
 import { common } from './en/common';
+import { joinFacts } from './members';
 import { problemText } from './problems';
 import { timeAgo } from './time';
 
@@ -23,6 +25,15 @@ test.each(['', 'a', 'abcd', 'a\u0000', `ab${'\u0301'.repeat(40)}`])(
     expect(problemText(message)).toBe(message);
   },
 );
+
+test.each(['نور', 'נועה'])('%s does not turn the rest of its line around', (words) => {
+  expect(joinFacts(words, null, '10 km')).toBe(`\u200E${words}\u200E · 10 km`);
+  expect(t('flirts.named', { name: words, did: 'waved' })).toBe(`\u200E${words}\u200E waved`);
+});
+
+test('any other name is left as typed', () => {
+  expect(t('flirts.named', { name: '<b>Zoë</b> 🏳️‍⚧️', did: 'waved' })).toBe('<b>Zoë</b> 🏳️‍⚧️ waved');
+});
 
 test("zod's own wording never reaches a member", () => {
   expect(z.string().min(1).safeParse('').error.issues[0].message).toBe('Fill this in.');
