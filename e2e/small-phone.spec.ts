@@ -48,6 +48,7 @@ test('towns are suggested above the keyboard, and the position is a press away',
 test('a profile’s text scrolls under a bar that keeps the name', async ({
   server,
   page,
+  context,
   signIn,
 }) => {
   const me = await server.addMember();
@@ -62,4 +63,33 @@ test('a profile’s text scrolls under a bar that keeps the name', async ({
   await expect(heading(page, 'Ada, 30')).not.toBeInViewport();
   await expect(bar).toHaveCSS('background-color', 'rgb(0, 0, 0)');
   await expect(bar).toContainText('Ada, 30');
+
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toContainText('You’re offline');
+  await expect(bar).not.toContainText('Ada');
+});
+
+test('a long name leaves a tile’s age and a profile’s arrow in sight', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  const name = 'Maximiliana Wolkenstein-Hohen';
+  const words = { identityLabel: 'Transfeminine and genderqueer', pronouns: 'she/they' };
+  await server.addMember({ displayName: name, photos: 2, online: true, ...words });
+  await signIn(me, 'matches');
+
+  const age = tile(page, name).getByText(', 30', { exact: true });
+  await expect(age).toBeInViewport({ ratio: 1 });
+  const { y, height } = await age.boundingBox();
+  expect(await tile(page, name).getByText(name).boundingBox()).toMatchObject({ y, height });
+
+  await tile(page, name).click();
+  await expect(async () => {
+    const arrow = await button(page, 'Next photo').boundingBox();
+    expect(arrow.y + arrow.height).toBeLessThan(
+      (await heading(page, `${name}, 30`).boundingBox()).y,
+    );
+  }).toPass();
 });

@@ -77,15 +77,15 @@ test('each of the five tabs shows what belongs to it', async () => {
   server.on(chatApi.list, () => pageOf(aConversation()));
   await startAs(anAccount({ entitlement: VIP }));
 
-  for (const [tab, content] of [
-    ['Matches', 'Ada, 26'],
-    ['Likes', 'Bo, 26'],
-    ['Who’s Online', 'Cy, 26'],
-    ['Chats', 'Wren'],
-    ['Me', 'Edit profile'],
+  for (const [tab, findContent] of [
+    ['Matches', () => screen.findByRole('button', { name: /^Ada, 26/ })],
+    ['Likes', () => screen.findByRole('button', { name: /^Bo, 26/ })],
+    ['Who’s Online', () => screen.findByText('Cy, 26')],
+    ['Chats', () => screen.findByText('Wren')],
+    ['Me', () => screen.findByText('Edit profile')],
   ]) {
     await press('tab', tab);
-    expect(await screen.findByText(content)).toBeOnTheScreen();
+    expect(await findContent()).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: tab })).toBeSelected();
   }
 });

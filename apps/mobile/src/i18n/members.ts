@@ -8,14 +8,12 @@ export function nameAndAge({ displayName, age }: Pick<Card, 'displayName' | 'age
   return t('common.member.nameAndAge', { name: displayName, age });
 }
 
-const BRIEF_NAME_LENGTH = 16;
+const LETTER = /[\p{L}\p{N}]\p{M}*/u;
 
-/** For a tile or a row, where a long name would push the age out of sight. */
-export function briefNameAndAge({ displayName, age }: Card): string {
-  const letters = Array.from(displayName);
-  if (letters.length <= BRIEF_NAME_LENGTH) return nameAndAge({ displayName, age });
-  const start = letters.slice(0, BRIEF_NAME_LENGTH - 2).join('');
-  return nameAndAge({ displayName: `${start.trimEnd()}…`, age });
+/** The first letters of a name's first two words. Emoji and punctuation are passed over. */
+export function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => LETTER.exec(word)?.[0] ?? []);
+  return letters.slice(0, 2).join('').toUpperCase();
 }
 
 /** The member's own words, where they gave any. */

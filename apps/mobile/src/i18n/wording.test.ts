@@ -2,7 +2,7 @@ import { memberText } from '@td/core/rules/text';
 import { z } from 'zod';
 import { t } from '.';
 import { common } from './en/common';
-import { joinFacts } from './members';
+import { initialsOf, joinFacts } from './members';
 import { problemText } from './problems';
 import { timeAgo } from './time';
 
@@ -33,6 +33,16 @@ test.each(['نور', 'נועה'])('%s does not turn the rest of its line around'
 
 test('any other name is left as typed', () => {
   expect(t('flirts.named', { name: '<b>Zoë</b> 🏳️‍⚧️', did: 'waved' })).toBe('<b>Zoë</b> 🏳️‍⚧️ waved');
+});
+
+test.each([
+  ['mary jane watson', 'MJ'],
+  ['Wren 🏳️‍⚧️', 'W'],
+  ['✨ (Jo) Élan', 'JÉ'],
+  ['किरण', 'कि'],
+  ['', ''],
+])('the initials of "%s" are "%s"', (name, initials) => {
+  expect(initialsOf(name)).toBe(initials);
 });
 
 test("zod's own wording never reaches a member", () => {

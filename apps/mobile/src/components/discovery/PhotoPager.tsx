@@ -13,10 +13,12 @@ interface Props {
   member: Card;
   /** Missing until the profile has loaded; the card's photo stands in. */
   photos: Photo[] | undefined;
+  /** What lies over the photo, for the arrows to keep clear of. */
+  covered: { top: number; bottom: number };
 }
 
 /** Fills its parent, which is as wide as the screen's column. */
-export function PhotoPager({ member, photos }: Props): ReactNode {
+export function PhotoPager({ member, photos, covered }: Props): ReactNode {
   const width = Math.min(useWindowDimensions().width, sizes.column);
   const { top } = useSafeAreaInsets();
   const animated = !useReducedMotion();
@@ -65,7 +67,7 @@ export function PhotoPager({ member, photos }: Props): ReactNode {
       </ScrollView>
       <PhotoSteps total={total} current={shown} style={{ top: top + space.sm }} />
       {total > 1 && (
-        <View style={[StyleSheet.absoluteFill, styles.arrows]}>
+        <View style={[StyleSheet.absoluteFill, styles.arrows, covered]}>
           {shown > 0 || hasTurned ? (
             <IconButton
               look="onPhoto"

@@ -3,11 +3,11 @@ import type { Card } from '@td/core/api/shapes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, space, textScale } from '../../constants/theme';
+import { colors, sizes, space } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
-import { briefNameAndAge } from '../../i18n/members';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
+import { NameLine } from '../members/NameLine';
 import { MemberMenu } from '../safety/MemberMenu';
 
 /** Below the status bar. */
@@ -23,6 +23,7 @@ interface Props {
 export function ProfileBar({ member, matched, solid }: Props): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const online = useIsOnline();
   const goBack = (): void => navigation.goBack();
   const look = solid ? 'glass' : 'onPhoto';
 
@@ -36,16 +37,9 @@ export function ProfileBar({ member, matched, solid }: Props): ReactNode {
     >
       <View style={styles.row}>
         <IconButton look={look} icon="chevron-back" label={t('common.back')} onPress={goBack} />
-        {solid && (
-          <Text
-            aria-hidden
-            preset="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={textScale.confined}
-            style={styles.name}
-          >
-            {briefNameAndAge(member)}
-          </Text>
+        {/* Offline, the banner lies where the name would. */}
+        {solid && online && (
+          <NameLine aria-hidden member={member} preset="heading" style={styles.name} />
         )}
         <MemberMenu look={look} member={member} matched={matched} onGone={goBack} />
       </View>

@@ -42,7 +42,8 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
   const [captionHeight, setCaptionHeight] = useState(0);
   const [pastPhoto, setPastPhoto] = useState(false);
   const heroHeight = height * HERO_SHARE;
-  const nameTop = Math.max(heroHeight - captionHeight, 0) + SHADE_ABOVE_NAME;
+  const barBottom = insets.top + PROFILE_BAR_HEIGHT;
+  const nameTop = Math.max(heroHeight - captionHeight, barBottom) + SHADE_ABOVE_NAME;
 
   return (
     <>
@@ -51,11 +52,15 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
         contentContainerStyle={{ paddingBottom: insets.bottom + space.xl }}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setPastPhoto(nativeEvent.contentOffset.y + insets.top + PROFILE_BAR_HEIGHT > nameTop)
+          setPastPhoto(nativeEvent.contentOffset.y + barBottom > nameTop)
         }
       >
-        <View style={[styles.hero, { minHeight: heroHeight }]}>
-          <PhotoPager member={member} photos={profile?.photos} />
+        <View style={[styles.hero, { minHeight: heroHeight, paddingTop: barBottom }]}>
+          <PhotoPager
+            member={member}
+            photos={profile?.photos}
+            covered={{ top: barBottom, bottom: captionHeight - SHADE_ABOVE_NAME }}
+          />
           <View
             style={styles.caption}
             onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}

@@ -2,8 +2,9 @@ import type { Card } from '@td/core/api/shapes';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, textScale } from '../../constants/theme';
-import { briefNameAndAge, nameAndAge } from '../../i18n/members';
+import { nameAndAge } from '../../i18n/members';
 import { Text } from '../common/Text';
+import { NameLine } from './NameLine';
 import { OnlineDot } from './OnlineDot';
 
 interface Props {
@@ -15,18 +16,21 @@ interface Props {
 
 /** "Wren, 26" and the online dot. */
 export function MemberName({ member, preset = 'strong', role }: Props): ReactNode {
-  const onTile = preset === 'strong';
   return (
     <View style={styles.line}>
-      <Text
-        role={role}
-        preset={preset}
-        numberOfLines={onTile ? 2 : 3}
-        maxFontSizeMultiplier={textScale.confined}
-        style={styles.name}
-      >
-        {onTile ? briefNameAndAge(member) : nameAndAge(member)}
-      </Text>
+      {preset === 'strong' ? (
+        <NameLine member={member} preset={preset} />
+      ) : (
+        <Text
+          role={role}
+          preset={preset}
+          numberOfLines={3}
+          maxFontSizeMultiplier={textScale.confined}
+          style={styles.name}
+        >
+          {nameAndAge(member)}
+        </Text>
+      )}
       {member.online && <OnlineDot />}
     </View>
   );

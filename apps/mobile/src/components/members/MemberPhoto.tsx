@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, type typography } from '../../constants/theme';
+import { initialsOf } from '../../i18n/members';
 import { photoQuery } from '../../services/photos';
 import { Gradient } from '../common/Gradient';
 import { Text } from '../common/Text';
@@ -21,14 +22,6 @@ interface Props {
   initials?: keyof typeof typography;
   /** Without one, it fills its parent. */
   style?: StyleProp<ViewStyle>;
-}
-
-function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
 }
 
 export function MemberPhoto({

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
-import { briefNameAndAge, spokenMember } from '../../i18n/members';
+import { nameAndAge, spokenMember } from '../../i18n/members';
 import { GlassCard } from '../common/GlassCard';
 import { Icon, type IconName } from '../common/Icon';
 import { Skeleton } from '../common/Skeleton';
@@ -48,8 +48,8 @@ export function MemberRow({
           <Avatar member={member} />
           <View style={styles.grow}>
             <View style={styles.name}>
-              <Text preset="strong" numberOfLines={2} style={styles.shrink}>
-                {briefNameAndAge(member)}
+              <Text preset="strong" style={styles.shrink}>
+                {nameAndAge(member)}
               </Text>
               {mark !== undefined && <Tag label={mark} style={styles.mark} />}
             </View>

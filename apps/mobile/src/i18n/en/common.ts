@@ -59,6 +59,7 @@ export const common = {
   },
   member: {
     nameAndAge: '{{name}}, {{age}}',
+    ageAfterName: ', {{age}}',
     online: 'Online',
     photoOf: 'Photo of {{name}}',
   },

@@ -67,13 +67,13 @@ test('a tile leaves at once when answered, and comes back if that is not saved',
 test('the faces go as soon as VIP ends, without waiting for the server', async () => {
   serveLikedMe({ items: [aLike('Wren')], count: 1, seenThrough: AT });
   await renderAsVip();
-  await screen.findByText('Wren, 26');
+  await screen.findByRole('button', { name: /^Wren, 26/ });
 
   server.on(likesApi.list, later);
   server.on(profilesApi.me, later);
   act(() => applyEntitlement({ ...VIP, vip: false, state: 'expired' }));
   expect(await screen.findByLabelText(/^Hidden like/)).toBeOnTheScreen();
-  expect(screen.queryByText('Wren, 26')).toBeNull();
+  expect(screen.queryByText(/Wren/)).toBeNull();
 });
 
 test('a segment that fails to load offers to try again, and an empty one a next step', async () => {
