@@ -1,5 +1,6 @@
 import type { ReactNode, RefObject } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useCurrentOnLayout } from '../../hooks/useCurrentOnLayout';
 
 export interface ListCellProps extends ViewProps {
   ref: RefObject<View | null>;
@@ -7,6 +8,6 @@ export interface ListCellProps extends ViewProps {
 }
 
 /** Holds one item of a recycling list. A phone's screen reader goes by where each is drawn. */
-export function ListCell(props: ListCellProps): ReactNode {
-  return <View {...props} />;
+export function ListCell({ onLayout, ...props }: ListCellProps): ReactNode {
+  return <View onLayout={useCurrentOnLayout(onLayout)} {...props} />;
 }

@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCurrentOnLayout } from '../../hooks/useCurrentOnLayout';
 import type { ListCellProps } from './ListCell';
 
 const indexes = new WeakMap<Element, number>();
@@ -18,9 +19,9 @@ function putInOrder(cell: HTMLElement, index: number): void {
 }
 
 /** In a browser, Tab and screen readers follow the document's order, which recycling shuffles. */
-export function ListCell({ ref, index, ...props }: ListCellProps): ReactNode {
+export function ListCell({ ref, index, onLayout, ...props }: ListCellProps): ReactNode {
   useLayoutEffect(() => {
     if (ref.current instanceof HTMLElement) putInOrder(ref.current, index);
   }, [ref, index]);
-  return <View ref={ref} {...props} />;
+  return <View ref={ref} onLayout={useCurrentOnLayout(onLayout)} {...props} />;
 }
