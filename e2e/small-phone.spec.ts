@@ -1,4 +1,5 @@
 import { kmAway } from '../apps/server/test/members';
+import { scaleText } from './support/layout';
 import { button, field, heading, tile } from './support/locators';
 import { expect, test } from './support/test';
 
@@ -92,4 +93,19 @@ test('a long name leaves a tile’s age and a profile’s arrow in sight', async
       (await heading(page, `${name}, 30`).boundingBox()).y,
     );
   }).toPass();
+});
+
+test('with large text, the words on a profile’s photo stop at 130%', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const ada = await server.addMember();
+  await signIn(await server.addMember(), `members/${ada.id}`);
+  const facts = page.getByText('Trans woman · Under 1 km');
+  await expect(facts).toHaveCSS('font-size', '14px');
+
+  await page.evaluate(scaleText, 2);
+
+  await expect(facts).toHaveCSS('font-size', '18.2px');
 });

@@ -4,7 +4,7 @@ import type { Card } from '@td/core/api/shapes';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, space } from '../../constants/theme';
+import { sizes, space, textScale } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSwipe } from '../../hooks/useSwipe';
 import { t } from '../../i18n';
@@ -67,7 +67,7 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
           >
             <Gradient name="intoPage" direction="down" />
             <MemberName member={member} preset="title" role="heading" />
-            <Text preset="small" color="textSoft">
+            <Text preset="small" color="textSoft" maxFontSizeMultiplier={textScale.confined}>
               {joinFacts(identityText(member), member.pronouns, bandPhrase(member.distanceBand))}
             </Text>
           </View>
