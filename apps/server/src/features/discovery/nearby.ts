@@ -19,7 +19,7 @@ export async function lookAround(mirror: Mirror, viewer: Searcher, now: Date): P
   function first(count: number, filters: Filters, fromKm = 0): Found[] {
     const scope = scopeOf({ list: 'members', viewer, filters, now });
     scope.fromTier = firstTierAt(fromKm);
-    return tree.nearest(scope, count, admits);
+    return tree.walk(scope).next(count, admits);
   }
 
   return {

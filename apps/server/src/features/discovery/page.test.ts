@@ -6,7 +6,7 @@ import { BERLIN, kmAway, type TestMember } from '../../../test/members';
 import { setUpServer } from '../../../test/setup';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
 import { createMirror, type Mirror } from './mirror/mirror';
-import { DRAFT_SIZE, findPage } from './page';
+import { findPage } from './page';
 
 const server = setUpServer();
 const filters = { ageMin: 18, ageMax: 99, km: 50, identities: [...IDENTITIES] };
@@ -16,7 +16,7 @@ let viewer: TestMember;
 let crowd: TestMember[];
 beforeEach(async () => {
   viewer = await server.addMember();
-  const distances = Array.from({ length: DRAFT_SIZE + 5 }, (_, index) => 2 + index / 2);
+  const distances = Array.from({ length: 2 * PAGE_FETCH_SIZE + 5 }, (_, index) => 2 + index / 2);
   crowd = await Promise.all([...distances, 400].map((km) => server.addMember({ at: kmAway(km) })));
 });
 
@@ -33,7 +33,7 @@ it.each<[string, () => Promise<unknown>, number?]>([
   ['one from far away moves into it', () => edit(crowd.at(-1), cellOf(kmAway(1)))],
   ['one joins past the end of a short list', () => edit(crowd.at(-1), cellOf(kmAway(4))), 5],
   ['the viewer swipes a few', () => passNearest(5)],
-  ['the viewer swipes more than it can spare', () => passNearest(PAGE_FETCH_SIZE + 3)],
+  ['the viewer swipes all of it', () => passNearest(PAGE_FETCH_SIZE + 3)],
 ])('gives a true page from a draft that was made before %s', async (_, change, km = 50) => {
   const search = {
     list: 'members',

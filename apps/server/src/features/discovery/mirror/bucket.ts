@@ -21,7 +21,7 @@ const OFFSET = {
 };
 const ROW_BYTES = 53;
 
-/** A member in scope. It holds only until the bucket next changes. */
+/** A member in scope, and where a scan met them. */
 export interface Candidate {
   tier: Tier;
   key: Key;
@@ -66,11 +66,10 @@ export class Bucket {
     view.setInt32(row + OFFSET.cardLength, cardLength);
   }
 
-  /** The member must be in the bucket. */
   remove(key: Key): void {
     const { view } = this.rows;
-    let row = 0;
-    while (!isKeyAt(view, row + OFFSET.key, key)) row += ROW_BYTES;
+    const row = this.rowOf(key);
+    if (row === undefined) return;
 
     const cardStart = view.getInt32(row + OFFSET.cardStart);
     const cardLength = view.getInt32(row + OFFSET.cardLength);
@@ -86,7 +85,13 @@ export class Bucket {
     return Array.from({ length: this.size }, (_, index) => this.read(index * ROW_BYTES));
   }
 
-  scan(scope: Scope, admits: Admits, onFind: (candidate: Candidate) => void): void {
+  /** A change to the bucket since the scan may have moved the member's row, or removed it. */
+  find(candidate: Candidate): Entry | undefined {
+    const row = this.rowOf(candidate.key, candidate.row);
+    return row === undefined ? undefined : this.read(row);
+  }
+
+  scan(scope: Scope, admits: Admits, into: { push: (candidate: Candidate) => void }): void {
     const { view } = this.rows;
     const { identityMask, bornAfter, bornBy, activeSince } = scope;
     let end = 0;
@@ -99,12 +104,21 @@ export class Bucket {
         const isActive = view.getFloat64(row + OFFSET.lastActiveAt) >= activeSince;
         const fits = isActive && born > bornAfter && born <= bornBy;
         const candidate = fits && this.candidateAt(row, scope, admits);
-        if (candidate) onFind(candidate);
+        if (candidate) into.push(candidate);
       }
     }
   }
 
-  read(row: number): Entry {
+  private rowOf(key: Key, likeliest = 0): number | undefined {
+    const { view, length } = this.rows;
+    for (let ahead = 0; ahead < length; ahead += ROW_BYTES) {
+      const row = (likeliest + ahead) % length;
+      if (isKeyAt(view, row + OFFSET.key, key)) return row;
+    }
+    return undefined;
+  }
+
+  private read(row: number): Entry {
     const { view } = this.rows;
     const cardStart = view.getInt32(row + OFFSET.cardStart);
     const cardEnd = cardStart + view.getInt32(row + OFFSET.cardLength);

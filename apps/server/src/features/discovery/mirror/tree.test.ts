@@ -11,7 +11,8 @@ import { BUCKET_SIZE, MemberTree } from './tree';
 const SIZE = 8 * BUCKET_SIZE;
 
 const anyMember = fc.record({
-  id: fc.noBias(fc.uuid()),
+  // Half of them start alike, which the queue of candidates has to tell apart.
+  id: fc.noBias(fc.uuid()).map((id) => id.replace(/^[0-7]\w+/, 'ffffffff')),
   name: fc.string({ unit: 'grapheme' }),
   north: between(-500, 500),
   east: between(-500, 500),
@@ -52,42 +53,84 @@ function bruteForce(entries: Iterable<Entry>, scope: Scope, fromKm: number) {
     );
 }
 
-it('finds what a scan of everyone finds, while members join, move and leave', () => {
-  const drawn = fc.sample(anyMember, 2 * SIZE);
+const drawn = fc.sample(anyMember, 2 * SIZE);
+
+/** A tree of members around a centre, beside the plain list that it should agree with. */
+function populate(centre: Cell) {
+  const tree = new MemberTree();
+  const truth = new Map<string, Entry>();
+
+  function add(id: string, index: number) {
+    const { north, east, scale, ...member } = drawn[index];
+    const cell = placed(centre, { north, east, scale });
+    const card = `1990-01-01\nagender\n${id}\n${member.name}\n\n\n`;
+    const entry = { ...member, ...cell, key: keyOf(id), card, privateUntil: index };
+    tree.add(entry);
+    truth.set(id, entry);
+  }
+
+  const ids = drawn.slice(0, SIZE).map(({ id }) => id);
+  ids.forEach(add);
+
+  /** Of every four, one leaves, two move and one stays. Returns those who changed. */
+  function churn() {
+    for (const [index, id] of ids.entries()) {
+      if (index % 4 === 0) continue;
+      tree.remove(keyOf(id));
+      truth.delete(id);
+      if (index % 4 > 1) add(id, SIZE + index);
+    }
+    return new Set(ids.filter((_, index) => index % 4 > 0));
+  }
+
+  return { tree, truth, churn };
+}
+
+const scopeAround = (centre: Cell, { from, scale, fromKm, ...wanted }): Scope => ({
+  ...wanted,
+  ...placed(centre, { ...from, scale }),
+  fromTier: firstTierAt(fromKm),
+  afterKey: undefined,
+});
+
+/** `check` gives the number that each search found, and this gives the greatest of them all. */
+function forAnySearches(check: (centre: Cell, searches) => number[]) {
   let mostFound = 0;
-
-  const property = fc.property(
-    anyCell,
-    fc.array(anySearch, { minLength: 8 }),
-    (centre, searches) => {
-      const tree = new MemberTree();
-      const truth = new Map<string, Entry>();
-      for (const [index, { north, east, scale, ...member }] of drawn.entries()) {
-        // The second half rewrites the first: two in three move, and the others leave.
-        const { id } = drawn[index % SIZE];
-        tree.remove(keyOf(id));
-        truth.delete(id);
-        if (index >= SIZE && index % 3 === 0) continue;
-        const cell = placed(centre, { north, east, scale });
-        const card = `1990-01-01\nagender\n${id}\n${member.name}\n\n\n`;
-        const entry = { ...member, ...cell, key: keyOf(id), card, privateUntil: index };
-        tree.add(entry);
-        truth.set(id, entry);
-      }
-
-      for (const { from, scale, fromKm, count, ...wanted } of searches) {
-        const scope = {
-          ...wanted,
-          ...placed(centre, { ...from, scale }),
-          fromTier: firstTierAt(fromKm),
-          afterKey: undefined,
-        };
-        const found = tree.nearest(scope, count, admits);
-        expect(found).toEqual(bruteForce(truth.values(), scope, fromKm).slice(0, count));
-        mostFound = Math.max(mostFound, found.length);
-      }
-    },
-  );
+  const searches = fc.array(anySearch, { minLength: 8 });
+  const property = fc.property(anyCell, searches, (...drawing) => {
+    mostFound = Math.max(mostFound, ...check(...drawing));
+  });
   fc.assert(property, { numRuns: 20, endOnFailure: true });
+  return mostFound;
+}
+
+it('finds what a scan of everyone finds, after members join, move and leave', () => {
+  const mostFound = forAnySearches((centre, searches) => {
+    const { tree, truth, churn } = populate(centre);
+    churn();
+    return searches.map(({ count, ...search }) => {
+      const scope = scopeAround(centre, search);
+      const found = tree.walk(scope).next(count, admits);
+      expect(found).toEqual(bruteForce(truth.values(), scope, search.fromKm).slice(0, count));
+      return found.length;
+    });
+  });
+  expect(mostFound).toBeGreaterThan(BUCKET_SIZE);
+});
+
+it('stays right about the others when members change in the middle of a walk', () => {
+  const mostFound = forAnySearches((centre, searches) => {
+    const { tree, truth, churn } = populate(centre);
+    const walks = searches.map((search) => tree.walk(scopeAround(centre, search)));
+    const starts = walks.map((walk, index) => walk.next(searches[index].count, admits));
+    const changed = churn();
+    const isUnchanged = ({ memberId }) => !changed.has(memberId);
+    return walks.map((walk, index) => {
+      const found = [...starts[index], ...walk.next(SIZE, admits)];
+      const expected = bruteForce(truth.values(), walk.scope, searches[index].fromKm);
+      expect(found.filter(isUnchanged)).toEqual(expected.filter(isUnchanged));
+      return found.length - starts[index].length;
+    });
+  });
   expect(mostFound).toBeGreaterThan(BUCKET_SIZE);
 });

@@ -1,11 +1,11 @@
 import type { Cell } from '@td/core/rules/place';
 import { Bucket } from './bucket';
-import type { Entry, Found } from './entry';
+import type { Entry } from './entry';
 import { KeyMap } from './key-map';
 import type { Key } from './keys';
-import { nearestIn } from './nearest';
 import { Region } from './region';
-import type { Admits, Scope } from './scope';
+import type { Scope } from './scope';
+import { Walk } from './walk';
 
 export const BUCKET_SIZE = 256;
 /** One level for each bit of a latitude and a longitude. A region this deep is a single cell. */
@@ -63,7 +63,7 @@ export class MemberTree {
     content.remove(key);
   }
 
-  nearest(scope: Scope, count: number, admits: Admits): Found[] {
-    return nearestIn(this.world, scope, count, admits);
+  walk(scope: Scope): Walk {
+    return new Walk(this.world, scope);
   }
 }
