@@ -3,8 +3,11 @@ export const MINIMUM_AGE = 18;
 /** A day written YYYY-MM-DD. It is never turned into a moment, so no time zone can move it. */
 export type CalendarDate = string;
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** Every card asks for this, and `toISOString` takes several times as long. */
 export function utcDate(now: Date): CalendarDate {
-  return now.toISOString().slice(0, 10);
+  return `${now.getUTCFullYear()}-${twoDigits(now.getUTCMonth() + 1)}-${twoDigits(now.getUTCDate())}`;
 }
 
 const yearOf = (date: CalendarDate): number => Number(date.slice(0, 4));

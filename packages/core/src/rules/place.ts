@@ -27,8 +27,14 @@ export const RADIANS_PER_CELL = Math.PI / 180 / CELLS_PER_DEGREE;
 
 const FULL_TURN = 360 * CELLS_PER_DEGREE;
 
-const haversine = (cells: number): number => Math.sin((cells * RADIANS_PER_CELL) / 2) ** 2;
-const cosine = (cells: number): number => Math.cos(cells * RADIANS_PER_CELL);
+/** Keeps the results of an even function of an angle, since a search asks for the same few often. */
+function tabulated(ofRadians: (radians: number) => number): (cells: number) => number {
+  const table = new Float64Array(FULL_TURN + 1);
+  return (cells) => (table[Math.abs(cells)] ||= ofRadians(cells * RADIANS_PER_CELL));
+}
+
+const haversine = tabulated((radians) => Math.sin(radians / 2) ** 2);
+const cosine = tabulated(Math.cos);
 
 function haversineKm(latGap: number, lngGap: number, fromLat: number, toLat: number): number {
   const arc = haversine(latGap) + cosine(fromLat) * cosine(toLat) * haversine(lngGap);
@@ -55,11 +61,11 @@ export function leastDistanceKm(from: Cell, { south, north, west, east }: CellBo
   return haversineKm(latGap, lngGap, latCell, Math.max(north, -south));
 }
 
-/** No cell of the box is farther than this: the way to its middle, and half its diagonal. */
+/** No cell of the box is farther than this: the way to its middle, and on to a corner. */
 export function greatestDistanceKm(from: Cell, { south, north, west, east }: CellBox): number {
-  const middle = { latCell: (south + north) / 2, lngCell: (west + east) / 2 };
-  const diagonalKm = Math.hypot(north - south, east - west) * RADIANS_PER_CELL * EARTH_RADIUS_KM;
-  return distanceKm(from, middle) + diagonalKm / 2;
+  const middle = { latCell: (south + north) >> 1, lngCell: (west + east) >> 1 };
+  const cellsToCorner = Math.hypot(north - middle.latCell, east - middle.lngCell);
+  return distanceKm(from, middle) + cellsToCorner * RADIANS_PER_CELL * EARTH_RADIUS_KM;
 }
 
 export const DISTANCE_BANDS = ['<1', '5', '10', '25', '50', '100', '100+'] as const;

@@ -5,7 +5,7 @@ import type { Cell } from '@td/core/rules/place';
 import { onlineSince } from '@td/core/rules/presence';
 import { millisecondsInDay } from 'date-fns/constants';
 import { discoverableBy, type Viewer } from '../members/visibility';
-import { keysIn } from './mirror/key-map';
+import { keysIn } from './mirror/id-list';
 import { keyOf } from './mirror/keys';
 import type { News } from './mirror/news';
 import { tierOf, type Rank } from './mirror/order';

@@ -65,10 +65,10 @@ export function openPostgres(url: string, log: Logger, { patient = false } = {})
         async query(text, values) {
           if (isBroken) throw new Error('The database connection was lost.');
           const name = values.length > 0 ? statementName(text) : undefined;
-          const timeoutMs = text.startsWith('fetch') ? FETCH_TIMEOUT_MS : undefined;
-          const query = { name, text, values: [...values], query_timeout: timeoutMs };
+          const isFetch = text.startsWith('fetch');
+          const query = isFetch ? { text, query_timeout: FETCH_TIMEOUT_MS } : { text, name };
           try {
-            return await client.query(query);
+            return await client.query(query, [...values]);
           } catch (error) {
             // After a timeout the connection may still be inside a transaction: never reuse it.
             isBroken = !(error instanceof pg.DatabaseError);

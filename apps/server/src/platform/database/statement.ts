@@ -1,4 +1,4 @@
-import { CompiledQuery, sql, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 
 /** The `$n` that stands for each of a statement's values. */
@@ -24,11 +24,11 @@ export function defineStatement<Values, Row>(
     },
   });
   const query = build(placeholders);
-  let text: string | undefined;
+  let compiled: CompiledQuery<Row> | undefined;
 
   return async (db, values) => {
-    text ??= query.compile(db).sql;
+    compiled ??= query.compile(db);
     const parameters = used.map((name) => values[name]);
-    return (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
+    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
   };
 }

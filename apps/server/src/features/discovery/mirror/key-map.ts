@@ -9,6 +9,12 @@ const FREE = 0;
 const valueAt = (slots: DataView, slot: number): number =>
   slots.getInt32(slot * SLOT_BYTES + KEY_BYTES);
 
+/** A small one comes from Node's pool, which takes a fraction of the time of a new buffer. */
+function freeSlots(count: number): DataView {
+  const { buffer, byteOffset, length } = Buffer.allocUnsafe(count * SLOT_BYTES).fill(FREE);
+  return new DataView(buffer, byteOffset, length);
+}
+
 /**
  * A hash table from keys to 32-bit numbers other than 0. A `Map` would need a string for each key,
  * which is slow to make, and for which the garbage collector keeps several times its size in reserve.
@@ -20,7 +26,7 @@ export class KeyMap {
 
   constructor(expectedSize = 0) {
     this.slotCount = SLOTS_PER_KEY << (32 - Math.clz32(expectedSize));
-    this.slots = new DataView(new ArrayBuffer(this.slotCount * SLOT_BYTES));
+    this.slots = freeSlots(this.slotCount);
   }
 
   has(key: Key): boolean {
@@ -55,7 +61,7 @@ export class KeyMap {
   private grow(): void {
     const { slots, slotCount } = this;
     this.slotCount *= 2;
-    this.slots = new DataView(new ArrayBuffer(this.slotCount * SLOT_BYTES));
+    this.slots = freeSlots(this.slotCount);
     this.size = 0;
     for (let slot = 0; slot < slotCount; slot++) {
       const value = valueAt(slots, slot);
@@ -77,17 +83,4 @@ export class KeyMap {
   private wrapped(slot: number): number {
     return slot & (this.slotCount - 1);
   }
-}
-
-/** Ids whose bytes are laid end to end, in base 64. */
-export type IdList = string | null;
-
-export function keysIn(...lists: IdList[]): KeyMap {
-  const { buffer, byteOffset, length } = Buffer.concat(
-    lists.map((ids) => Buffer.from(ids ?? '', 'base64')),
-  );
-  const view = new DataView(buffer, byteOffset, length);
-  const keys = new KeyMap(length / KEY_BYTES);
-  for (let at = 0; at < length; at += KEY_BYTES) keys.set(readKey(view, at));
-  return keys;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { KeyMap, keysIn } from './key-map';
+import { KeyMap } from './key-map';
 import { compareKeys, hashOf, idOf, keyOf } from './keys';
 
 const dashed = (hex: string) => hex.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
@@ -55,18 +55,6 @@ it('holds what a Map holds, while keys are set and deleted', () => {
       else map.set(keyOf(id), value);
     }
     expect(ids.map((id) => map.get(keyOf(id)))).toEqual(ids.map((id) => model.get(id)));
-  });
-  fc.assert(property);
-});
-
-it('finds exactly the ids that the database listed', () => {
-  const property = fc.property(anyIds, (ids) => {
-    const listed = ids.filter((_, index) => index % 2 === 0);
-    const bytes = Buffer.from(listed.join('').replaceAll('-', ''), 'hex');
-    // PostgreSQL breaks its base 64 into lines.
-    const keys = keysIn(bytes.toString('base64').replace(/.{76}/g, '$&\n'));
-    expect(ids.map((id) => keys.has(keyOf(id)))).toEqual(ids.map((id) => listed.includes(id)));
-    expect(keysIn(null).has(keyOf(ids[0]))).toBe(false);
   });
   fc.assert(property);
 });

@@ -51,10 +51,14 @@ export function keyOf(id: string): Key {
   ];
 }
 
-const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
-const low = (word: number): string => `${HEX[(word >> 8) & 255] ?? ''}${HEX[word & 255] ?? ''}`;
-const high = (word: number): string => low(word >> 16);
+const HEX_DIGITS = Buffer.from('0123456789abcdef');
+const idCodes = [...Buffer.from('00000000-0000-0000-0000-000000000000')];
+const DIGIT_PLACES = [...idCodes.keys()].filter((place) => idCodes[place] === HEX_DIGITS[0]);
 
-export function idOf([a, b, c, d]: Key): string {
-  return `${high(a)}${low(a)}-${high(b)}-${low(b)}-${high(c)}-${low(c)}${high(d)}${low(d)}`;
+export function idOf(key: Key): string {
+  DIGIT_PLACES.forEach((place, digit) => {
+    const word = key[digit >> 3] ?? 0;
+    idCodes[place] = HEX_DIGITS[(word << (4 * digit)) >>> 28] ?? 0;
+  });
+  return String.fromCharCode(...idCodes);
 }

@@ -8,7 +8,7 @@ import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
 import type { Database } from '../../../platform/database/database';
-import { keysIn } from './key-map';
+import { keysIn } from './id-list';
 import { keyOf } from './keys';
 import { createMirror, type Mirror } from './mirror';
 
@@ -84,8 +84,9 @@ it('keeps the swipes of an overtaken search, and does not read them again', asyn
   holdNextAnswer(() => member.call(profilesApi.heartbeat).then(() => mirror.catchUp()));
 
   const { news } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
-  expect(keysIn(news.swiped).has(keyOf(member.id))).toBe(true);
-  expect(answers).toMatchObject([{ swiped: news.swiped }, { swiped: null }, { swiped: null }]);
+  const holdsTheSwipe = ({ swiped }) => keysIn(swiped).has(keyOf(member.id));
+  expect(holdsTheSwipe(news)).toBe(true);
+  expect(answers.map(holdsTheSwipe)).toEqual([true, false, false]);
 });
 
 it('drafts while it waits for an answer', async () => {

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Database } from '../../../platform/database/database';
 import { ABOUT_NOBODY, advance, makeCopy, type Copy, type Progress } from './copy';
-import type { IdList } from './key-map';
+import type { IdList } from './id-list';
 import type { News, Question } from './news';
 import type { MemberTree } from './tree';
 
@@ -57,7 +57,7 @@ export function createMirror(database: Database): Mirror {
   return {
     async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY, makeDraft) {
       // Read only once: a long list would make every attempt slow enough to be overtaken.
-      let swiped: IdList = null;
+      let swiped: IdList | undefined;
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
         const copy = await used;

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { defineStatement } from '../../../platform/database/statement';
 import { exceptionsFor, type Exception } from '../../members/visibility';
 import type { EntryRow } from './entry';
-import type { IdList } from './key-map';
+import { idListOf, type IdList } from './id-list';
 import { BOOKMARK, type Bookmark } from './log';
 import type { Snapshot } from './snapshot';
 
@@ -19,9 +19,6 @@ export interface News extends Bookmark, Record<Exception | 'swiped', IdList> {
   changes: { memberId: string; row: EntryRow | null }[] | null;
 }
 
-const idsIn = (query: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`(select encode(string_agg(uuid_send(id), ''), 'base64') from ${query} ids)`;
-
 const changesSince = (snapshot: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   case when exists (select from member_changes where changed_in >= pg_snapshot_xmin(${snapshot}))
   then members_changed(${snapshot}, ${sql.lit(MAX_CHANGES)}) end`;
@@ -35,8 +32,8 @@ export const findNews = defineStatement<Question & { since: Snapshot }, News>(
       select to_user as id from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}
     )`;
     return sql`
-      select bookmark.*, ${changesSince($.since)} as changes, ${idsIn(hidden)} as hidden,
-        ${idsIn(privateLikers)} as "privateLikers", ${idsIn(swiped)} as swiped
+      select bookmark.*, ${changesSince($.since)} as changes, ${idListOf(hidden)} as hidden,
+        ${idListOf(privateLikers)} as "privateLikers", ${idListOf(swiped)} as swiped
       from (${BOOKMARK}) bookmark`;
   },
 );

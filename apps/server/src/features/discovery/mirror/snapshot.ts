@@ -2,8 +2,9 @@
 export type Snapshot = string;
 
 function transactionsEnded(snapshot: Snapshot): number {
-  const [, firstUnseen, running] = snapshot.split(':');
-  return Number(firstUnseen) - (running ? running.split(',').length : 0);
+  const firstUnseen = parseInt(snapshot.slice(snapshot.indexOf(':') + 1));
+  const running = snapshot.slice(snapshot.lastIndexOf(':') + 1);
+  return firstUnseen - (running ? running.split(',').length : 0);
 }
 
 /** Whether `one` sees a transaction that `other` does not. */
