@@ -6,7 +6,7 @@ import type { Database } from '../../apps/server/src/platform/database/database'
 import { REFRESH_COOKIE } from '../../apps/server/src/features/sessions/cookie';
 import { startSession } from '../../apps/server/src/features/sessions/sessions';
 
-const WEB_ROOT = fileURLToPath(new URL('../../apps/mobile/dist/web', import.meta.url));
+const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 interface Fixtures {
   /** Settings for the server, as in `test.use({ env: { PHOTO_REVIEW: 'manual' } })`. */
