@@ -1,6 +1,6 @@
 import { pino } from 'pino';
 import { buildApp } from '../src/app';
-import type { Database } from '../src/platform/database/database';
+import type { DatabasePool } from '../src/platform/database/database';
 import { createEventHub, type MemberEvent } from '../src/platform/events/events';
 import { createMemoryStore } from '../src/platform/files/memory-store';
 import { createJobs } from '../src/platform/jobs';
@@ -25,7 +25,7 @@ export interface TestServerOptions {
 }
 
 /** The real app on a real database, with a clock that the test moves. */
-export async function createTestServer(db: Database, options: TestServerOptions = {}) {
+export async function createTestServer(db: DatabasePool, options: TestServerOptions = {}) {
   const settings = readSettings(options.env ?? {});
   const clock = createTestClock({ ticking: options.ticking ?? false });
   const secrets = createSecrets(TEST_SECRET);

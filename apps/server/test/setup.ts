@@ -1,9 +1,9 @@
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
-import type { Database } from '../src/platform/database/database';
+import type { DatabasePool } from '../src/platform/database/database';
 import { openTestDatabase } from './database';
 import { createTestServer, type TestServer, type TestServerOptions } from './server';
 
-let workerDatabase: Promise<Database> | undefined;
+let workerDatabase: Promise<DatabasePool> | undefined;
 
 /** A server for the enclosing file or describe block, emptied before each test. */
 export function setUpServer(

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { folderSecret, generateSecret, lockDataFolder } from '../platform/data-folder';
-import type { Database } from '../platform/database/database';
+import type { DatabasePool } from '../platform/database/database';
 import { openEmbedded } from '../platform/database/embedded';
 import { openPostgres } from '../platform/database/postgres';
 import { openDiskStore } from '../platform/files/disk-store';
@@ -17,7 +17,7 @@ const OLDEST_POSTGRES = 15;
 
 /** Everything that outlives a server. Queries on `db` have no time limit. */
 export interface Storage {
-  db: Database;
+  db: DatabasePool;
   files: FileStore;
   outbox: FileStore;
   secret: string;
@@ -36,7 +36,7 @@ function bucketFrom(settings: Settings): FileStore | undefined {
   });
 }
 
-async function reachPostgres(url: string, log: Logger): Promise<Database> {
+async function reachPostgres(url: string, log: Logger): Promise<DatabasePool> {
   const db = openPostgres(url, log, { patient: true });
   try {
     const { rows } = await sql<{ version: number }>`

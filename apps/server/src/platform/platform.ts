@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
-import type { Database } from './database/database';
+import type { Database, DatabasePool } from './database/database';
 import type { Events } from './events/events';
 import type { FileStore } from './files/file-store';
 import type { Jobs } from './jobs';
@@ -13,7 +13,7 @@ import type { Settings } from './settings';
 /** What features stand on. */
 export interface Platform {
   settings: Settings;
-  db: Database;
+  db: DatabasePool;
   clock: Clock;
   secrets: Secrets;
   events: Events;
@@ -26,5 +26,8 @@ export interface Platform {
   log: Logger;
 }
 
-/** The parts that one function needs, as in `Parts<'db' | 'clock'>`. */
-export type Parts<Name extends keyof Platform> = Pick<Platform, Name>;
+/** The parts that one function needs, as in `Parts<'db' | 'clock'>`. Its `db` may be a transaction. */
+export type Parts<Name extends keyof Platform> = Pick<
+  Omit<Platform, 'db'> & { db: Database },
+  Name
+>;

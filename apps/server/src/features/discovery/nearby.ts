@@ -1,10 +1,11 @@
 import type { MemberCount } from '@td/core/api/discovery';
 import { ageOn, utcDate } from '@td/core/rules/age';
 import { COUNT_CAP, type Filters } from '@td/core/rules/filters';
+import { discoverableBy } from '../members/visibility';
 import type { Found } from './mirror/entry';
 import type { Mirror } from './mirror/mirror';
 import { firstTierAt } from './mirror/order';
-import { admittedFor, scopeOf, type Searcher } from './search';
+import { scopeOf, type Searcher } from './search';
 
 /** What Matches would hold under any filters. Asking it costs no further query. */
 export interface Nearby {
@@ -13,8 +14,8 @@ export interface Nearby {
 }
 
 export async function lookAround(mirror: Mirror, viewer: Searcher, now: Date): Promise<Nearby> {
-  const { tree, news } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
-  const admits = admittedFor(viewer, news, now);
+  const { tree, exceptions } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
+  const admits = discoverableBy(viewer, exceptions, now);
 
   function first(count: number, filters: Filters, fromKm = 0): Found[] {
     const scope = scopeOf({ list: 'members', viewer, filters, now });

@@ -8,7 +8,7 @@ import type { News } from './mirror/news';
 import type { Rank } from './mirror/order';
 import type { Admits } from './mirror/scope';
 import type { Walk } from './mirror/walk';
-import { admittedFor, scopeOf, type Search } from './search';
+import { scopeOf, type Search } from './search';
 
 /** A draft is made before the exceptions are known, so it takes in all whom they could let through. */
 const WIDEST_EXCEPTIONS = { hidden: { has: () => false }, privateLikers: { has: () => true } };
@@ -21,7 +21,7 @@ interface Draft {
 /** The page that a draft leads to, unless a member in or near that page has changed. */
 function completed(
   { members, rest }: Draft,
-  { changes }: News,
+  changes: News['changes'],
   admits: Admits,
 ): Found[] | undefined {
   const kept = members.filter(admits);
@@ -41,7 +41,7 @@ function completed(
 /** Starts the search while the database is being asked, and starts it again only if it must. */
 export async function findPage(mirror: Mirror, search: Search, after?: Rank): Promise<Found[]> {
   const { list, viewer, now } = search;
-  const { tree, news, draft } = await mirror.catchUp(
+  const { tree, changes, exceptions, draft } = await mirror.catchUp(
     { viewerId: viewer.id, hidesSwiped: list === 'members' },
     (earlier): Draft => {
       const rest = earlier.walk(scopeOf(search, after));
@@ -49,9 +49,9 @@ export async function findPage(mirror: Mirror, search: Search, after?: Rank): Pr
       return { members: rest.next(PAGE_FETCH_SIZE, mayBeShown), rest };
     },
   );
-  const admits = admittedFor(viewer, news, now);
+  const admits = discoverableBy(viewer, exceptions, now);
   return (
-    (draft && completed(draft, news, admits)) ??
+    (draft && completed(draft, changes, admits)) ??
     tree.walk(scopeOf(search, after)).next(PAGE_FETCH_SIZE, admits)
   );
 }

@@ -1,7 +1,7 @@
 import { discoveryApi } from '@td/core/api/discovery';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Router } from '../../platform/http/router';
-import type { Parts } from '../../platform/platform';
+import type { Platform } from '../../platform/platform';
 import { filtersOf, listMembers, listOnline } from './lists';
 import { createMirror } from './mirror/mirror';
 import { pruneLog } from './mirror/log';
@@ -11,7 +11,7 @@ import { widen } from './widen';
 
 export async function discoveryRoutes(
   route: Router,
-  { db, clock, secrets, jobs }: Parts<'db' | 'clock' | 'secrets' | 'jobs'>,
+  { db, clock, secrets, jobs }: Pick<Platform, 'db' | 'clock' | 'secrets' | 'jobs'>,
 ): Promise<void> {
   const mirror = createMirror(db);
   // The members are read before the server listens, so that no search waits for them.

@@ -4,12 +4,10 @@ import { coverageMask } from '@td/core/rules/identity';
 import type { Cell } from '@td/core/rules/place';
 import { onlineSince } from '@td/core/rules/presence';
 import { millisecondsInDay } from 'date-fns/constants';
-import { discoverableBy, type Viewer } from '../members/visibility';
-import { keysIn } from './mirror/id-list';
+import type { Viewer } from '../members/visibility';
 import { keyOf } from './mirror/keys';
-import type { News } from './mirror/news';
 import { tierOf, type Rank } from './mirror/order';
-import type { Admits, Scope } from './mirror/scope';
+import type { Scope } from './mirror/scope';
 
 export type Searcher = Viewer & Cell;
 export type List = 'members' | 'online';
@@ -38,13 +36,4 @@ export function scopeOf({ list, viewer, filters, now }: Search, after?: Rank): S
     bornBy: lastBornAged(ageMin, today),
     activeSince: list === 'online' ? onlineSince(now).getTime() : 0,
   };
-}
-
-/** Who may be shown to the viewer, given the exceptions in the database's news. */
-export function admittedFor(viewer: Viewer, news: News, now: Date): Admits {
-  const exceptions = {
-    hidden: keysIn(news.hidden, news.swiped),
-    privateLikers: keysIn(news.privateLikers),
-  };
-  return discoverableBy(viewer, exceptions, now);
 }

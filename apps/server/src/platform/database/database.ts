@@ -39,14 +39,35 @@ export interface Connection {
   release: () => void;
 }
 
-export function databaseOver(
-  connect: () => Promise<Connection>,
-  end: () => Promise<void>,
-): Database {
-  // Kysely's pool type also asks for streaming cursors, which nothing here uses.
-  const pool = { connect, end } as PostgresPool;
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+/** The database itself, and never a transaction on it. */
+export class DatabasePool extends Kysely<Tables> {
+  private ended: Promise<void> | undefined;
+
+  constructor(
+    private readonly connect: () => Promise<Connection>,
+    private readonly end: () => Promise<void>,
+  ) {
+    // Kysely's pool type also asks for streaming cursors, which nothing here uses.
+    const pool = { connect, end: () => Promise.resolve() } as PostgresPool;
+    super({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    });
+  }
+
+  /** Lends a bare connection, for a query so quick that Kysely would slow it. */
+  async withConnection<Result>(use: (connection: Connection) => Promise<Result>): Promise<Result> {
+    const connection = await this.connect();
+    try {
+      return await use(connection);
+    } finally {
+      connection.release();
+    }
+  }
+
+  /** Kysely alone would end the connections only if it had used one itself. */
+  override async destroy(): Promise<void> {
+    await super.destroy();
+    await (this.ended ??= this.end());
+  }
 }

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { databaseOver, TYPE_PARSERS, type Database } from './database';
+import { DatabasePool, TYPE_PARSERS } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
@@ -39,7 +39,7 @@ function statementName(text: string): string | undefined {
 }
 
 /** `patient` lifts the time limit on queries, for migrations, backups and bulk loads. */
-export function openPostgres(url: string, log: Logger, { patient = false } = {}): Database {
+export function openPostgres(url: string, log: Logger, { patient = false } = {}): DatabasePool {
   const pool = new pg.Pool({
     connectionString: url,
     types,
@@ -57,7 +57,7 @@ export function openPostgres(url: string, log: Logger, { patient = false } = {})
   pool.on('connect', (client) => client.on('error', reportLoss));
   pool.on('error', () => undefined);
 
-  return databaseOver(
+  return new DatabasePool(
     async () => {
       const client = await pool.connect();
       let isBroken = false;

@@ -1,10 +1,10 @@
-import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
-import type { Database } from './database';
+import { createQueryId, PostgresQueryCompiler, sql, type RawBuilder } from 'kysely';
+import type { Connection } from './database';
 
 /** The `$n` that stands for each of a statement's values. */
 export type Placeholders<Values> = Record<keyof Values, RawBuilder<unknown>>;
 
-export type Statement<Values, Row> = (db: Database, values: Values) => Promise<Row[]>;
+export type Statement<Values, Row> = (connection: Connection, values: Values) => Promise<Row[]>;
 
 /**
  * A statement whose text is built once, for hot queries that take longer to build than to run.
@@ -23,12 +23,11 @@ export function defineStatement<Values, Row>(
       return sql.raw(`($${used.indexOf(name) + 1}::${types[name]})`);
     },
   });
-  const query = build(placeholders);
-  let compiled: CompiledQuery<Row> | undefined;
+  const query = build(placeholders).toOperationNode();
+  const text = new PostgresQueryCompiler().compileQuery(query, createQueryId()).sql;
 
-  return async (db, values) => {
-    compiled ??= query.compile(db);
+  return async (connection, values) => {
     const parameters = used.map((name) => values[name]);
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+    return (await connection.query(text, parameters)).rows as Row[];
   };
 }

@@ -1,4 +1,4 @@
-import type { Database } from '../../../platform/database/database';
+import type { Connection, DatabasePool } from '../../../platform/database/database';
 import { entryOf } from './entry';
 import { keyOf } from './keys';
 import { loadMembers } from './load';
@@ -6,7 +6,10 @@ import { findNews, MAX_CHANGES, type News, type Question } from './news';
 import { isAhead, type Snapshot } from './snapshot';
 import type { MemberTree } from './tree';
 
-export const ABOUT_NOBODY: Question = { viewerId: null, hidesSwiped: false };
+export const ABOUT_NOBODY: Question = {
+  viewerId: '00000000-0000-0000-0000-000000000000',
+  hidesSwiped: false,
+};
 
 /** How far a copy has followed its log. */
 interface Place {
@@ -39,12 +42,12 @@ export interface Progress {
 
 /** Brings the copy up to the moment of the news. It is `lost` if the log cannot do that. */
 export async function advance(
-  db: Database,
+  connection: Connection,
   copy: Copy,
   { viewerId, hidesSwiped }: Question,
 ): Promise<Progress | 'lost'> {
   const { snapshot: since, changesRead: readBefore } = copy.place;
-  const [news] = await findNews(db, { viewerId, hidesSwiped, since });
+  const [news] = await findNews(connection, { viewerId, hidesSwiped, since });
   if (!news || !holdsEveryChange(news, copy.logId, since)) return 'lost';
 
   const changes = news.changes ?? [];
@@ -60,7 +63,7 @@ export async function advance(
   return { news, isOvertaken: false };
 }
 
-export async function makeCopy(db: Database): Promise<Copy> {
+export async function makeCopy(db: DatabasePool): Promise<Copy> {
   const { tree, bookmark } = await loadMembers(db);
   const copy = {
     tree,
@@ -68,6 +71,6 @@ export async function makeCopy(db: Database): Promise<Copy> {
     place: { snapshot: bookmark.snapshot, changesRead: 0 },
   };
   // Or else each waiting search would fetch all that changed during the load.
-  await advance(db, copy, ABOUT_NOBODY);
+  await db.withConnection((connection) => advance(connection, copy, ABOUT_NOBODY));
   return copy;
 }

@@ -10,6 +10,7 @@ const HEADER_BYTES = 20;
 const LENGTH_BYTES = 4;
 const ITEM_BYTES = LENGTH_BYTES + KEY_BYTES;
 
+/** The query must give no null. */
 export function idListOf(query: RawBuilder<unknown>): RawBuilder<IdList> {
   return sql`encode(array_send(array(${query})), 'base64')`;
 }

@@ -16,7 +16,11 @@ const IN_ORDER_OF_PLACE = sql<EntryRow>`
   select * from member_entries order by "latCell" >> 4, "lngCell"`;
 
 /** Every discoverable member, and the moment at which that was so. */
-export async function loadMembers(db: Database): Promise<{ tree: MemberTree; bookmark: Bookmark }> {
+export async function loadMembers(
+  database: Database,
+): Promise<{ tree: MemberTree; bookmark: Bookmark }> {
+  // These queries name their own columns, and renaming every row's would slow the load.
+  const db = database.withoutPlugins();
   await openLog(db);
   return db
     .transaction()

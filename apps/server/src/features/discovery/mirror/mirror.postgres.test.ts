@@ -7,7 +7,7 @@ import { block, pass } from '../../../../test/likes';
 import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
-import type { Database } from '../../../platform/database/database';
+import type { Connection, Database, DatabasePool } from '../../../platform/database/database';
 import { keysIn } from './id-list';
 import { keyOf } from './keys';
 import { createMirror, type Mirror } from './mirror';
@@ -38,15 +38,19 @@ it('catches a change that began before another but was committed after it', asyn
 async function onSlowNetwork() {
   const delays: (() => Promise<unknown>)[] = [];
   const answers: unknown[] = [];
-  const db = server.db.withoutPlugins().withPlugin({
-    transformQuery: ({ node }) => node,
-    async transformResult({ result }) {
+  const slowed = (connection: Connection): Connection => ({
+    ...connection,
+    async query(text, values) {
+      const result = await connection.query(text, values);
       answers.push(...result.rows);
       await delays.shift()?.();
       return result;
     },
   });
-  const mirror = createMirror({ withoutPlugins: () => db } as Database);
+  const mirror = createMirror({
+    withoutPlugins: () => server.db.withoutPlugins(),
+    withConnection: (use) => server.db.withConnection((connection) => use(slowed(connection))),
+  } as DatabasePool);
   await mirror.catchUp();
   answers.length = 0;
   return {
@@ -83,9 +87,9 @@ it('keeps the swipes of an overtaken search, and does not read them again', asyn
   const { mirror, answers, holdNextAnswer } = await onSlowNetwork();
   holdNextAnswer(() => member.call(profilesApi.heartbeat).then(() => mirror.catchUp()));
 
-  const { news } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
-  const holdsTheSwipe = ({ swiped }) => keysIn(swiped).has(keyOf(member.id));
-  expect(holdsTheSwipe(news)).toBe(true);
+  const { exceptions } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
+  expect(exceptions.hidden.has(keyOf(member.id))).toBe(true);
+  const holdsTheSwipe = ({ hidden }) => keysIn(hidden).has(keyOf(member.id));
   expect(answers.map(holdsTheSwipe)).toEqual([true, false, false]);
 });
 
@@ -103,7 +107,7 @@ it('does not fetch a backlog again for each search that queued for a connection'
   await rename(server.db, member, 'Renamed');
 
   const answers = await Promise.all(Array.from({ length: 100 }, () => mirror.catchUp()));
-  const withBacklog = answers.filter(({ news }) => news.changes).length;
+  const withBacklog = answers.filter(({ changes }) => changes).length;
   expect(withBacklog).toBeGreaterThan(0);
   expect(withBacklog).toBeLessThanOrEqual(POOL_SIZE);
 });

@@ -102,7 +102,10 @@ it.each<[string, () => Promise<unknown>]>([
 it('takes a database whose transaction ids have gone back as lost', async () => {
   const copy = await makeCopy(server.db);
   copy.place.snapshot = '4000000000:4000000000:';
-  expect(await advance(server.db, copy, ABOUT_NOBODY)).toBe('lost');
+  const progress = await server.db.withConnection((connection) =>
+    advance(connection, copy, ABOUT_NOBODY),
+  );
+  expect(progress).toBe('lost');
 });
 
 it('refuses while it cannot read the members, and then recovers', async () => {

@@ -1,17 +1,19 @@
-import { setImmediate } from 'node:timers/promises';
-import type { Database } from '../../../platform/database/database';
-import { ABOUT_NOBODY, advance, makeCopy, type Copy, type Progress } from './copy';
-import type { IdList } from './id-list';
+import type { DatabasePool } from '../../../platform/database/database';
+import type { Exception } from '../../members/visibility';
+import { ABOUT_NOBODY, advance, makeCopy, type Copy } from './copy';
+import { keysIn, type IdList } from './id-list';
+import type { KeyMap } from './key-map';
 import type { News, Question } from './news';
 import type { MemberTree } from './tree';
 
 const MAX_ATTEMPTS = 20;
 
-/** Until the caller next waits, the tree is of the same moment as the news. */
+/** Until the caller next waits, the tree is of the same moment as the exceptions. */
 interface Answer<Draft> {
   tree: MemberTree;
-  news: News;
-  /** Made from this tree before the news came, so it may be wrong about those who changed. */
+  changes: News['changes'];
+  exceptions: Record<Exception, KeyMap>;
+  /** Made from this tree before the changes came, so it may be wrong about those who changed. */
   draft: Draft | undefined;
 }
 
@@ -19,7 +21,7 @@ interface Answer<Draft> {
 export interface Mirror {
   /**
    * The only way to the members, so that a search sees every change that any server committed before
-   * it. It calls `makeDraft` if it has to wait for the database.
+   * it. It calls `makeDraft` while it waits for the database.
    */
   catchUp: <Draft>(
     question?: Question,
@@ -27,24 +29,7 @@ export interface Mirror {
   ) => Promise<Answer<Draft>>;
 }
 
-/** The connection comes first, or each search in a queue for one would fetch the same backlog. */
-function ask<Draft>(
-  db: Database,
-  copy: Copy,
-  question: Question,
-  makeDraft?: (tree: MemberTree) => Draft,
-): Promise<{ draft: Draft | undefined; progress: Progress | 'lost' }> {
-  return db.connection().execute(async (connection) => {
-    const asked = advance(connection, copy, question);
-    // By the event loop's next turn the query has gone out.
-    const isWaiting = makeDraft && (await Promise.race([asked, setImmediate(true)])) === true;
-    return { draft: isWaiting ? makeDraft(copy.tree) : undefined, progress: await asked };
-  });
-}
-
-export function createMirror(database: Database): Mirror {
-  // Its queries name their own columns, and renaming every row's would slow the load.
-  const db = database.withoutPlugins();
+export function createMirror(db: DatabasePool): Mirror {
   let current: Promise<Copy> | undefined;
 
   function load(): Promise<Copy> {
@@ -56,22 +41,27 @@ export function createMirror(database: Database): Mirror {
 
   return {
     async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY, makeDraft) {
-      // Read only once: a long list would make every attempt slow enough to be overtaken.
-      let swiped: IdList | undefined;
+      const hidden: IdList[] = [];
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
         const copy = await used;
-        const question: Question = { viewerId, hidesSwiped: hidesSwiped && !swiped };
-        const { draft, progress } = await ask(db, copy, question, makeDraft);
+        // Swipes are read once: a long list would make every attempt slow enough to be overtaken.
+        const question = { viewerId, hidesSwiped: hidesSwiped && hidden.length === 0 };
+        // The connection comes first, or each search in a queue for one would fetch the same backlog.
+        const [progress, draft] = await db.withConnection((connection) =>
+          Promise.all([advance(connection, copy, question), makeDraft?.(copy.tree)]),
+        );
         if (progress === 'lost') {
           // Another search may have started the new load already.
           if (current === used) current = undefined;
           continue;
         }
         const { news, isOvertaken } = progress;
-        swiped ??= news.swiped;
+        hidden.push(news.hidden);
         // Older exceptions on newer members could show one who blocked the viewer, then went public.
-        if (!isOvertaken) return { tree: copy.tree, news: { ...news, swiped }, draft };
+        if (isOvertaken) continue;
+        const exceptions = { hidden: keysIn(...hidden), privateLikers: keysIn(news.privateLikers) };
+        return { tree: copy.tree, changes: news.changes, exceptions, draft };
       }
       throw new Error('The members changed faster than they could be read.');
     },

@@ -10,11 +10,11 @@ import type { Snapshot } from './snapshot';
 export const MAX_CHANGES = 50_000;
 
 export interface Question {
-  viewerId: string | null;
+  viewerId: string;
   hidesSwiped: boolean;
 }
 
-export interface News extends Bookmark, Record<Exception | 'swiped', IdList> {
+export interface News extends Bookmark, Record<Exception, IdList> {
   /** The row is null for a member who is not discoverable now. */
   changes: { memberId: string; row: EntryRow | null }[] | null;
 }
@@ -28,12 +28,11 @@ export const findNews = defineStatement<Question & { since: Snapshot }, News>(
   { viewerId: 'uuid', hidesSwiped: 'boolean', since: 'pg_snapshot' },
   ($) => {
     const { hidden, privateLikers } = exceptionsFor($.viewerId);
-    const swiped = sql`(
-      select to_user as id from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}
-    )`;
+    const hiddenOrSwiped = sql`${hidden} union all
+      select to_user from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}`;
     return sql`
-      select bookmark.*, ${changesSince($.since)} as changes, ${idListOf(hidden)} as hidden,
-        ${idListOf(privateLikers)} as "privateLikers", ${idListOf(swiped)} as swiped
+      select bookmark.*, ${changesSince($.since)} as changes, ${idListOf(hiddenOrSwiped)} as hidden,
+        ${idListOf(privateLikers)} as "privateLikers"
       from (${BOOKMARK}) bookmark`;
   },
 );
