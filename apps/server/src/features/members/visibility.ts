@@ -21,18 +21,15 @@ const PROFILE: MemberColumns = {
   privateUntil: sql.ref('profiles.privateUntil'),
 };
 
-/** What the viewer cannot lift: a block by the other member, and an unmatch by either. */
-function shutOutBy(viewerId: IdTerm): RawBuilder<{ id: string }> {
-  return sql`
-    select blocker as id from blocks where blocked = ${viewerId}
-    union all select user_b from matches where unmatched and user_a = ${viewerId}
-    union all select user_a from matches where unmatched and user_b = ${viewerId}`;
-}
-
 /** A subquery with the `id` of everyone whom a block or an unmatch, by either side, keeps apart. */
 function estrangedFrom(viewerId: IdTerm): RawBuilder<{ id: string }> {
+  return sql`(select other_id as id from estrangements where member_id = ${viewerId})`;
+}
+
+/** What the viewer cannot lift: a block by the other member, and an unmatch by either. */
+function shutOutBy(viewerId: IdTerm): RawBuilder<{ id: string }> {
   return sql`(
-    select blocked as id from blocks where blocker = ${viewerId} union all ${shutOutBy(viewerId)}
+    select other_id as id from estrangements where member_id = ${viewerId} and cause <> 'own_block'
   )`;
 }
 
@@ -97,7 +94,7 @@ export function canSeeListed(
 
 /** As `canSee`, had the viewer not blocked the member. */
 export function couldSeeUnblocked(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
-  return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in (${shutOutBy(viewer.id)}))`;
+  return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in ${shutOutBy(viewer.id)})`;
 }
 
 /** Those for whom discovery makes an exception, when one viewer looks. */

@@ -40,7 +40,7 @@ const EXPORTED = {
   feedback_tickets: 'contactMessages',
   moderation_log: 'moderatorDecisions',
 };
-const COPIES_OF_THOSE = ['like_entries', 'member_changes'];
+const COPIES_OF_THOSE = ['estrangements', 'like_entries', 'member_changes'];
 const ONLY_HASHES = [
   'refresh_tokens',
   'mailed_codes',

@@ -56,10 +56,10 @@ export class DatabasePool extends Kysely<Tables> {
   }
 
   /** Lends a bare connection, for a query so quick that Kysely would slow it. */
-  async withConnection<Result>(use: (connection: Connection) => Promise<Result>): Promise<Result> {
+  async withConnection<Result>(run: (connection: Connection) => Promise<Result>): Promise<Result> {
     const connection = await this.connect();
     try {
-      return await use(connection);
+      return await run(connection);
     } finally {
       connection.release();
     }

@@ -10,6 +10,7 @@ import { flirts } from './migrations/007-flirts';
 import { chat } from './migrations/008-chat';
 import { discovery } from './migrations/009-discovery';
 import { memberLog } from './migrations/010-member-log';
+import { estrangements } from './migrations/011-estrangements';
 
 /** Forward only: a released script is never edited, and a change is a new one at the end. */
 const SCRIPTS = {
@@ -23,6 +24,7 @@ const SCRIPTS = {
   '008-chat': chat,
   '009-discovery': discovery,
   '010-member-log': memberLog,
+  '011-estrangements': estrangements,
 };
 
 const migrations = Object.fromEntries(
