@@ -31,6 +31,11 @@ it.each(['America/Los_Angeles', 'Pacific/Kiritimati', 'UTC'])(
   },
 );
 
+it('writes the date of any moment as ISO 8601 does', () => {
+  const moment = fc.date({ min: new Date('1880'), max: new Date('2200'), noInvalidDate: true });
+  fc.assert(fc.property(moment, (now) => utcDate(now) === now.toISOString().slice(0, 10)));
+});
+
 it('finds the very last birthdate that gives an age', () => {
   fc.assert(
     fc.property(fc.integer({ min: 18, max: 100 }), today, (age, date) => {

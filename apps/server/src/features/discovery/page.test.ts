@@ -33,7 +33,7 @@ it.each<[string, () => Promise<unknown>, number?]>([
   ['one from far away moves into it', () => edit(crowd.at(-1), cellOf(kmAway(1)))],
   ['one joins past the end of a short list', () => edit(crowd.at(-1), cellOf(kmAway(4))), 5],
   ['the viewer swipes a few', () => passNearest(5)],
-  ['the viewer swipes all of it', () => passNearest(PAGE_FETCH_SIZE + 3)],
+  ['the viewer swipes all of it', () => passNearest(2 * PAGE_FETCH_SIZE + 3)],
 ])('gives a true page from a draft that was made before %s', async (_, change, km = 50) => {
   const search = {
     list: 'members',

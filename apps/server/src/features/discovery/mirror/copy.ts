@@ -30,7 +30,7 @@ function holdsEveryChange(news: News, logId: string, since: Snapshot): boolean {
     news.logId === logId &&
     !hasDatabaseGoneBack &&
     !isAhead(news.prunedThrough, since) &&
-    (news.changes?.length ?? 0) < MAX_CHANGES
+    news.changes.length < MAX_CHANGES
   );
 }
 
@@ -44,17 +44,16 @@ export interface Progress {
 export async function advance(
   connection: Connection,
   copy: Copy,
-  { viewerId, hidesSwiped }: Question,
+  question: Question,
 ): Promise<Progress | 'lost'> {
   const { snapshot: since, changesRead: readBefore } = copy.place;
-  const [news] = await findNews(connection, { viewerId, hidesSwiped, since });
+  const news = await findNews(connection, question, since);
   if (!news || !holdsEveryChange(news, copy.logId, since)) return 'lost';
 
-  const changes = news.changes ?? [];
-  const changesRead = readBefore + changes.length;
+  const changesRead = readBefore + news.changes.length;
   if (changesRead < copy.place.changesRead) return { news, isOvertaken: true };
   if (changesRead > copy.place.changesRead) {
-    for (const { memberId, row } of changes) {
+    for (const { memberId, row } of news.changes) {
       copy.tree.remove(keyOf(memberId));
       if (row) copy.tree.add(entryOf(row));
     }

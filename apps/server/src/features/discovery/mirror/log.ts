@@ -10,7 +10,8 @@ export interface Bookmark {
   prunedThrough: Snapshot;
 }
 
-const IS_FROM_THIS_RUN = sql`database_started_at = pg_postmaster_start_time()`;
+/** With `=` it would open the index, which takes longer than reading the table's one row. */
+const IS_FROM_THIS_RUN = sql`database_started_at is not distinct from pg_postmaster_start_time()`;
 
 /** The present moment, or no row if the log is lost. `tableoid` tells it from a restored dump's. */
 export const BOOKMARK = sql<Bookmark>`

@@ -8,7 +8,6 @@ import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
 import type { Connection, Database, DatabasePool } from '../../../platform/database/database';
-import { keysIn } from './id-list';
 import { keyOf } from './keys';
 import { createMirror, type Mirror } from './mirror';
 
@@ -37,25 +36,25 @@ it('catches a change that began before another but was committed after it', asyn
 /** A mirror whose next answer is held up on its way, for as long as `meanwhile` takes. */
 async function onSlowNetwork() {
   const delays: (() => Promise<unknown>)[] = [];
-  const answers: unknown[] = [];
+  const asked: (readonly unknown[])[] = [];
   const slowed = (connection: Connection): Connection => ({
     ...connection,
     async query(text, values) {
       const result = await connection.query(text, values);
-      answers.push(...result.rows);
+      asked.push(values);
       await delays.shift()?.();
       return result;
     },
   });
   const mirror = createMirror({
     withoutPlugins: () => server.db.withoutPlugins(),
-    withConnection: (use) => server.db.withConnection((connection) => use(slowed(connection))),
+    withConnection: (run) => server.db.withConnection((connection) => run(slowed(connection))),
   } as DatabasePool);
   await mirror.catchUp();
-  answers.length = 0;
+  asked.length = 0;
   return {
     mirror,
-    answers,
+    asked,
     holdNextAnswer: (meanwhile: () => Promise<unknown>) => delays.push(meanwhile),
   };
 }
@@ -84,13 +83,13 @@ it('never shows a member who blocked the viewer and went public during the searc
 it('keeps the swipes of an overtaken search, and does not read them again', async () => {
   const [viewer, member] = [await server.addMember(), await server.addMember()];
   await pass(viewer, member);
-  const { mirror, answers, holdNextAnswer } = await onSlowNetwork();
+  const { mirror, asked, holdNextAnswer } = await onSlowNetwork();
   holdNextAnswer(() => member.call(profilesApi.heartbeat).then(() => mirror.catchUp()));
 
   const { exceptions } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
   expect(exceptions.hidden.has(keyOf(member.id))).toBe(true);
-  const holdsTheSwipe = ({ hidden }) => keysIn(hidden).has(keyOf(member.id));
-  expect(answers.map(holdsTheSwipe)).toEqual([true, false, false]);
+  const asksForSwipes = (values) => values.includes(true);
+  expect(asked.map(asksForSwipes)).toEqual([true, false, false]);
 });
 
 it('drafts while it waits for an answer', async () => {
@@ -107,7 +106,7 @@ it('does not fetch a backlog again for each search that queued for a connection'
   await rename(server.db, member, 'Renamed');
 
   const answers = await Promise.all(Array.from({ length: 100 }, () => mirror.catchUp()));
-  const withBacklog = answers.filter(({ changes }) => changes).length;
+  const withBacklog = answers.filter(({ changes }) => changes.length > 0).length;
   expect(withBacklog).toBeGreaterThan(0);
   expect(withBacklog).toBeLessThanOrEqual(POOL_SIZE);
 });

@@ -3,7 +3,7 @@ import type { Exception } from '../../members/visibility';
 import { ABOUT_NOBODY, advance, makeCopy, type Copy } from './copy';
 import { keysIn, type IdList } from './id-list';
 import type { KeyMap } from './key-map';
-import type { News, Question } from './news';
+import type { Change, Question } from './news';
 import type { MemberTree } from './tree';
 
 const MAX_ATTEMPTS = 20;
@@ -11,7 +11,7 @@ const MAX_ATTEMPTS = 20;
 /** Until the caller next waits, the tree is of the same moment as the exceptions. */
 interface Answer<Draft> {
   tree: MemberTree;
-  changes: News['changes'];
+  changes: Change[];
   exceptions: Record<Exception, KeyMap>;
   /** Made from this tree before the changes came, so it may be wrong about those who changed. */
   draft: Draft | undefined;

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { Connection } from '../../../platform/database/database';
 import { defineStatement } from '../../../platform/database/statement';
 import { exceptionsFor, type Exception } from '../../members/visibility';
 import type { EntryRow } from './entry';
@@ -14,25 +15,46 @@ export interface Question {
   hidesSwiped: boolean;
 }
 
+export interface Change {
+  memberId: string;
+  /** Null for a member who is not discoverable now. */
+  row: EntryRow | null;
+}
+
 export interface News extends Bookmark, Record<Exception, IdList> {
-  /** The row is null for a member who is not discoverable now. */
-  changes: { memberId: string; row: EntryRow | null }[] | null;
+  changes: Change[];
 }
 
 const changesSince = (snapshot: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   case when exists (select from member_changes where changed_in >= pg_snapshot_xmin(${snapshot}))
   then members_changed(${snapshot}, ${sql.lit(MAX_CHANGES)}) end`;
 
-/** The one round trip of a search: what changed since a snapshot, and the viewer's exceptions. */
-export const findNews = defineStatement<Question & { since: Snapshot }, News>(
+/** Fields between tabs, since a column for each costs both ends more. JSON escapes its own tabs. */
+const findFields = defineStatement<Question & { since: Snapshot }, { fields: string }>(
   { viewerId: 'uuid', hidesSwiped: 'boolean', since: 'pg_snapshot' },
   ($) => {
     const { hidden, privateLikers } = exceptionsFor($.viewerId);
     const hiddenOrSwiped = sql`${hidden} union all
       select to_user from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}`;
     return sql`
-      select bookmark.*, ${changesSince($.since)} as changes, ${idListOf(hiddenOrSwiped)} as hidden,
-        ${idListOf(privateLikers)} as "privateLikers"
+      select concat_ws(chr(9), "logId", snapshot, "prunedThrough", ${idListOf(hiddenOrSwiped)},
+        ${idListOf(privateLikers)}, coalesce(${changesSince($.since)}, '[]')) as fields
       from (${BOOKMARK}) bookmark`;
   },
 );
+
+type Fields = [string, Snapshot, Snapshot, IdList, IdList, string];
+
+/** The one round trip of a search: what changed since a snapshot, and the viewer's exceptions. */
+export async function findNews(
+  connection: Connection,
+  { viewerId, hidesSwiped }: Question,
+  since: Snapshot,
+): Promise<News | undefined> {
+  const [row] = await findFields(connection, { viewerId, hidesSwiped, since });
+  if (!row) return undefined;
+  const fields = row.fields.split('\t') as Fields;
+  const [logId, snapshot, prunedThrough, hidden, privateLikers, changesJson] = fields;
+  const changes = JSON.parse(changesJson) as Change[];
+  return { logId, snapshot, prunedThrough, hidden, privateLikers, changes };
+}
