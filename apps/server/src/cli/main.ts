@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S MALLOC_ARENA_MAX=2 node
+// Left alone, glibc keeps a heap for each thread that has resized a photo. `npm start` sets it too.
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/settings';
 import { COMMANDS } from './commands';
