@@ -33,12 +33,19 @@ function shutOutBy(viewerId: IdTerm): RawBuilder<{ id: string }> {
   )`;
 }
 
-export function isEstranged(viewerId: string, memberId: Expression<unknown>): RawBuilder<SqlBool> {
-  return sql`exists (select from ${estrangedFrom(viewerId)} estranged where estranged.id = ${memberId})`;
+/** Hashes the ids once. Given "not in", the planner may compare every row with every id. */
+function isNoneOf(id: Expression<unknown>, ids: RawBuilder<{ id: string }>): RawBuilder<SqlBool> {
+  return sql`(${id} in ${ids}) is false`;
 }
 
 // "offset 0" keeps each of these a probe for one pair. Without it the planner may read all of the
-// viewer's likes or flirts into a hash table first, which is slow for the most popular members.
+// viewer's blocks, likes or flirts, which is slow for the most popular members.
+export function isEstranged(viewerId: string, memberId: Expression<unknown>): RawBuilder<SqlBool> {
+  return sql`exists (
+    select from ${estrangedFrom(viewerId)} estranged where estranged.id = ${memberId} offset 0
+  )`;
+}
+
 function hasLiked(member: MemberColumns, viewer: Viewer): RawBuilder<SqlBool> {
   return sql`exists (
     select from swipes their_like where their_like.in_force and their_like.decision = 'like'
@@ -89,12 +96,12 @@ export function canSeeListed(
   member: MemberColumns,
   now: Date,
 ): RawBuilder<SqlBool> {
-  return sql`(${welcomes(member, viewer, now)} and ${member.id} not in ${estrangedFrom(viewer.id)})`;
+  return sql`(${welcomes(member, viewer, now)} and ${isNoneOf(member.id, estrangedFrom(viewer.id))})`;
 }
 
 /** As `canSee`, had the viewer not blocked the member. */
 export function couldSeeUnblocked(viewer: Viewer, now: Date): RawBuilder<SqlBool> {
-  return sql`(${isOpenTo(viewer, now)} and ${PROFILE.id} not in ${shutOutBy(viewer.id)})`;
+  return sql`(${isOpenTo(viewer, now)} and ${isNoneOf(PROFILE.id, shutOutBy(viewer.id))})`;
 }
 
 /** Those for whom discovery makes an exception, when one viewer looks. */
