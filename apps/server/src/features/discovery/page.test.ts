@@ -11,12 +11,16 @@ import { findPage } from './page';
 const server = setUpServer();
 const filters = { ageMin: 18, ageMax: 99, km: 50, identities: [...IDENTITIES] };
 
+const kmOfMember = (index: number) => 2 + index / 2;
+
 let viewer: TestMember;
 /** From 2 km outwards, and the last of them out of range. */
 let crowd: TestMember[];
 beforeEach(async () => {
   viewer = await server.addMember();
-  const distances = Array.from({ length: 2 * PAGE_FETCH_SIZE + 5 }, (_, index) => 2 + index / 2);
+  const distances = Array.from({ length: 2 * PAGE_FETCH_SIZE + 5 }, (_, index) =>
+    kmOfMember(index),
+  );
   crowd = await Promise.all([...distances, 400].map((km) => server.addMember({ at: kmAway(km) })));
 });
 
@@ -31,6 +35,11 @@ it.each<[string, () => Promise<unknown>, number?]>([
   ['one in it leaves', () => edit(crowd[0], { onboarded: false })],
   ['one in it blocks the viewer', () => block(crowd[0], viewer)],
   ['one from far away moves into it', () => edit(crowd.at(-1), cellOf(kmAway(1)))],
+  [
+    'one with a fuller profile moves in beside its last',
+    () =>
+      edit(crowd.at(-1), { ...cellOf(kmAway(kmOfMember(PAGE_FETCH_SIZE - 1))), completeness: 100 }),
+  ],
   ['one joins past the end of a short list', () => edit(crowd.at(-1), cellOf(kmAway(4))), 5],
   ['the viewer swipes a few', () => passNearest(5)],
   ['the viewer swipes all of it', () => passNearest(2 * PAGE_FETCH_SIZE + 3)],

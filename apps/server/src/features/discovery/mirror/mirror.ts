@@ -41,6 +41,7 @@ export function createMirror(db: DatabasePool): Mirror {
 
   return {
     async catchUp({ viewerId, hidesSwiped } = ABOUT_NOBODY, makeDraft) {
+      // Whoever was hidden at any attempt stays so, even if unblocked a moment later.
       const hidden: IdList[] = [];
       for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
         const used = (current ??= load());
