@@ -1,7 +1,6 @@
 import { distanceKm } from '@td/core/rules/place';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
 import type { Found } from './mirror/entry';
-import { compareKeys, keyOf } from './mirror/keys';
 import type { Change } from './mirror/news';
 import type { Admits } from './mirror/scope';
 import type { Walk } from './mirror/walk';
@@ -30,14 +29,8 @@ export class Draft {
     const page = kept.concat(rest.next(PAGE_FETCH_SIZE - kept.length, admits));
     const last = page[PAGE_FETCH_SIZE - 1];
     const reachKm = last ? last.km + 1 : rest.scope.km;
-    const isOutdated = changes.some(({ memberId, row }) => {
-      const key = keyOf(memberId);
-      return (
-        (row && distanceKm(rest.scope, row) < reachKm) ||
-        page.some((found) => compareKeys(found.key, key) === 0)
-      );
-    });
-    return isOutdated ? undefined : page;
+    const hasNewcomer = changes.some(({ row }) => row && distanceKm(rest.scope, row) < reachKm);
+    return hasNewcomer || rest.isOutdated() ? undefined : page;
   }
 
   /** False if there were not that many. */

@@ -9,7 +9,7 @@ import { expect, it } from 'vitest';
 import { anyCell, between, placed } from '../../../test/anywhere';
 import type { TestMember } from '../../../test/members';
 import { setUpServer } from '../../../test/setup';
-import { BUCKET_SIZE } from './mirror/tree';
+import { BUCKET_SIZE } from './mirror/bucket';
 
 const server = setUpServer();
 

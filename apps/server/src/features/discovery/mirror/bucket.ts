@@ -3,7 +3,7 @@ import { distanceKm } from '@td/core/rules/place';
 import { ByteList } from './byte-list';
 import type { Entry } from './entry';
 import { compareKeys, isKeyAt, readKey, writeKey, type Key } from './keys';
-import { tierOf, type Tier } from './order';
+import { tierOf } from './order';
 import type { Admits, Scope } from './scope';
 
 const OFFSET = {
@@ -21,13 +21,10 @@ const OFFSET = {
 };
 const ROW_BYTES = 53;
 
-/** A member in scope, and where a scan met them. */
-export interface Candidate {
-  tier: Tier;
-  key: Key;
-  bucket: Bucket;
-  row: number;
-}
+export const BUCKET_SIZE = 256;
+
+/** Takes a member in scope: their index here, and their tier with their key's start as its fraction. */
+type Collect = (index: number, place: number) => void;
 
 const runOf = (identityBit: number): number => 31 - Math.clz32(identityBit);
 
@@ -39,6 +36,8 @@ export class Bucket {
   private readonly rows = new ByteList();
   private readonly cards = new ByteList();
   private readonly runBytes = IDENTITIES.map(() => 0);
+  /** Rises with each change, after which an index may be another member's. */
+  version = 0;
 
   get size(): number {
     return this.rows.length / ROW_BYTES;
@@ -81,17 +80,16 @@ export class Bucket {
     }
   }
 
-  entries(): Entry[] {
-    return Array.from({ length: this.size }, (_, index) => this.read(index * ROW_BYTES));
+  /**
+   * Gives up its members to the buckets that take its place. If all were alive at once, V8 might
+   * take entries for long-lived, and put those of every later search in its old generation.
+   */
+  *retire(): Generator<Entry> {
+    this.version++;
+    for (let index = 0; index < this.size; index++) yield this.entryAt(index);
   }
 
-  /** A change to the bucket since the scan may have moved the member's row, or removed it. */
-  find(candidate: Candidate): Entry | undefined {
-    const row = this.rowOf(candidate.key, candidate.row);
-    return row === undefined ? undefined : this.read(row);
-  }
-
-  scan(scope: Scope, admits: Admits, into: { push: (candidate: Candidate) => void }): void {
+  scan(scope: Scope, admits: Admits, collect: Collect): void {
     const { view } = this.rows;
     const { identityMask, bornAfter, bornBy, activeSince } = scope;
     let end = 0;
@@ -102,28 +100,22 @@ export class Bucket {
       for (let row = start; row < end; row += ROW_BYTES) {
         const born = view.getInt32(row + OFFSET.born);
         const isActive = view.getFloat64(row + OFFSET.lastActiveAt) >= activeSince;
-        const fits = isActive && born > bornAfter && born <= bornBy;
-        const candidate = fits && this.candidateAt(row, scope, admits);
-        if (candidate) into.push(candidate);
+        if (isActive && born > bornAfter && born <= bornBy) this.offer(row, scope, admits, collect);
       }
     }
   }
 
-  private rowOf(key: Key, likeliest = 0): number | undefined {
-    const { view, length } = this.rows;
-    for (let ahead = 0; ahead < length; ahead += ROW_BYTES) {
-      const row = (likeliest + ahead) % length;
-      if (isKeyAt(view, row + OFFSET.key, key)) return row;
-    }
-    return undefined;
+  keyAt(index: number): Key {
+    return readKey(this.rows.view, index * ROW_BYTES + OFFSET.key);
   }
 
-  private read(row: number): Entry {
+  entryAt(index: number): Entry {
     const { view } = this.rows;
+    const row = index * ROW_BYTES;
     const cardStart = view.getInt32(row + OFFSET.cardStart);
     const cardEnd = cardStart + view.getInt32(row + OFFSET.cardLength);
     return {
-      key: readKey(view, row + OFFSET.key),
+      key: this.keyAt(index),
       card: this.cards.bytes.toString(undefined, cardStart, cardEnd),
       identityBit: view.getUint16(row + OFFSET.identityBit),
       interestMask: view.getUint16(row + OFFSET.interestMask),
@@ -136,12 +128,21 @@ export class Bucket {
     };
   }
 
-  private candidateAt(row: number, scope: Scope, admits: Admits): Candidate | undefined {
+  private rowOf(key: Key): number | undefined {
+    const { view, length } = this.rows;
+    for (let row = 0; row < length; row += ROW_BYTES) {
+      if (isKeyAt(view, row + OFFSET.key, key)) return row;
+    }
+    return undefined;
+  }
+
+  private offer(row: number, scope: Scope, admits: Admits, collect: Collect): void {
     const { view } = this.rows;
-    const key = readKey(view, row + OFFSET.key);
+    const index = row / ROW_BYTES;
+    const key = this.keyAt(index);
     const interestMask = view.getUint16(row + OFFSET.interestMask);
     const privateUntil = view.getFloat64(row + OFFSET.privateUntil);
-    if (!admits({ key, interestMask, privateUntil })) return undefined;
+    if (!admits({ key, interestMask, privateUntil })) return;
 
     const latCell = view.getInt16(row + OFFSET.latCell);
     const lngCell = view.getInt16(row + OFFSET.lngCell);
@@ -149,12 +150,14 @@ export class Bucket {
     const tier = tierOf(km, view.getUint8(row + OFFSET.completeness));
     const { fromTier, afterKey } = scope;
     const wasShown =
-      tier < fromTier || (tier === fromTier && afterKey && compareKeys(key, afterKey) <= 0);
-    return km < scope.km && !wasShown ? { tier, key, bucket: this, row } : undefined;
+      tier < fromTier ||
+      (tier === fromTier && afterKey && compareKeys(this.keyAt(index), afterKey) <= 0);
+    if (km < scope.km && !wasShown) collect(index, tier + (key[0] >>> 0) / 2 ** 32);
   }
 
   /** Returns where the run now ends. */
   private resizeRun(identityBit: number, bytes: number): number {
+    this.version++;
     const run = runOf(identityBit);
     this.runBytes[run] = (this.runBytes[run] ?? 0) + bytes;
     return this.runBytes.reduce((end, length, index) => (index <= run ? end + length : end));

@@ -1,29 +1,57 @@
 import FlatQueue from 'flatqueue';
-import type { Candidate } from './bucket';
-import { compareKeys } from './keys';
+import { BUCKET_SIZE, type Bucket } from './bucket';
+import type { Entry } from './entry';
+import { compareKeys, type Key } from './keys';
 import { kmOf } from './order';
+import type { Admits, Scope } from './scope';
 
-/** Gives candidates back in discovery's order. */
+/** A scan and an index in its bucket. It is a number, since most candidates are never read. */
+type Candidate = number;
+
+/** Gives back the members that its scans met, in discovery's order. */
 export class CandidateQueue {
   /** By tier, with the start of the key as its fraction: numbers compare far quicker than keys. */
   private readonly heap = new FlatQueue<Candidate>();
+  private readonly scans: { bucket: Bucket; version: number }[] = [];
 
-  push(candidate: Candidate): void {
-    this.heap.push(candidate, candidate.tier + (candidate.key[0] >>> 0) / 2 ** 32);
+  scan(bucket: Bucket, scope: Scope, admits: Admits): void {
+    const first = this.scans.length * BUCKET_SIZE;
+    this.scans.push({ bucket, version: bucket.version });
+    bucket.scan(scope, admits, (index, place) => this.heap.push(first + index, place));
+  }
+
+  isOutdated(): boolean {
+    return this.scans.some(({ bucket, version }) => bucket.version !== version);
   }
 
   leastKm(): number {
     return kmOf(this.heap.peekValue() ?? Infinity);
   }
 
-  pop(): Candidate | undefined {
+  pop(): Entry | undefined {
+    const first = this.takeFirst();
+    return first === undefined ? undefined : this.bucketOf(first).entryAt(first % BUCKET_SIZE);
+  }
+
+  private takeFirst(): Candidate | undefined {
     const place = this.heap.peekValue();
     const first = this.heap.pop();
+    if (place === undefined || first === undefined) return undefined;
     // Ids are random, so it is rare that two of them start alike.
-    const rival = first && place === this.heap.peekValue() && this.pop();
-    if (!first || !rival) return first;
-    const isAhead = compareKeys(first.key, rival.key) < 0;
-    this.push(isAhead ? rival : first);
+    const rival = place === this.heap.peekValue() ? this.takeFirst() : undefined;
+    if (rival === undefined) return first;
+    const isAhead = compareKeys(this.keyOf(first), this.keyOf(rival)) < 0;
+    this.heap.push(isAhead ? rival : first, place);
     return isAhead ? first : rival;
+  }
+
+  private keyOf(candidate: Candidate): Key {
+    return this.bucketOf(candidate).keyAt(candidate % BUCKET_SIZE);
+  }
+
+  private bucketOf(candidate: Candidate): Bucket {
+    const scan = this.scans[Math.floor(candidate / BUCKET_SIZE)];
+    if (!scan) throw new RangeError('No scan met this candidate.');
+    return scan.bucket;
   }
 }

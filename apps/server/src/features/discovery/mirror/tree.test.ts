@@ -2,11 +2,12 @@ import { distanceKm, type Cell } from '@td/core/rules/place';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyCell, between, placed } from '../../../../test/anywhere';
+import { BUCKET_SIZE } from './bucket';
 import { foundFrom, type Entry } from './entry';
 import { keyOf } from './keys';
 import { firstTierAt } from './order';
 import type { Scope } from './scope';
-import { BUCKET_SIZE, MemberTree } from './tree';
+import { MemberTree } from './tree';
 
 const SIZE = 8 * BUCKET_SIZE;
 
@@ -72,18 +73,25 @@ function populate(centre: Cell) {
   const ids = drawn.slice(0, SIZE).map(({ id }) => id);
   ids.forEach(add);
 
-  /** Of every four, one leaves, two move and one stays. Returns those who changed. */
-  function churn() {
-    for (const [index, id] of ids.entries()) {
+  /** Of every four of the first few, one leaves, two move and one stays. Returns who moved. */
+  function churn(few = SIZE) {
+    for (const [index, id] of ids.slice(0, few).entries()) {
       if (index % 4 === 0) continue;
       tree.remove(keyOf(id));
       truth.delete(id);
       if (index % 4 > 1) add(id, SIZE + index);
     }
-    return new Set(ids.filter((_, index) => index % 4 > 0));
+    return new Set(ids.filter((_, index) => index < few && index % 4 > 1));
   }
 
-  return { tree, truth, churn };
+  /** Returns who joined. */
+  function grow(count: number) {
+    const newcomers = drawn.slice(SIZE, SIZE + count).map(({ id }) => id);
+    newcomers.forEach((id, index) => add(id, SIZE + index));
+    return new Set(newcomers);
+  }
+
+  return { tree, truth, churn, grow };
 }
 
 const scopeAround = (centre: Cell, { from, scale, fromKm, ...wanted }): Scope => ({
@@ -118,19 +126,41 @@ it('finds what a scan of everyone finds, after members join, move and leave', ()
   expect(mostFound).toBeGreaterThan(BUCKET_SIZE);
 });
 
-it('stays right about the others when members change in the middle of a walk', () => {
-  const mostFound = forAnySearches((centre, searches) => {
-    const { tree, truth, churn } = populate(centre);
-    const walks = searches.map((search) => tree.walk(scopeAround(centre, search)));
-    const starts = walks.map((walk, index) => walk.next(searches[index].count, admits));
-    const changed = churn();
-    const isUnchanged = ({ memberId }) => !changed.has(memberId);
-    return walks.map((walk, index) => {
-      const found = [...starts[index], ...walk.next(SIZE, admits)];
-      const expected = bruteForce(truth.values(), walk.scope, searches[index].fromKm);
-      expect(found.filter(isUnchanged)).toEqual(expected.filter(isUnchanged));
-      return found.length - starts[index].length;
+it.each(['churn', 'grow'] as const)(
+  'is outdated, or right about all but newcomers, when members %s in the middle of a walk',
+  (change) => {
+    const mostFound = forAnySearches((centre, searches) => {
+      const { tree, truth, ...changes } = populate(centre);
+      const walks = searches.map((search) => tree.walk(scopeAround(centre, search)));
+      const starts = walks.map((walk, index) => walk.next(searches[index].count, admits));
+      const newcomers = changes[change](8);
+      const wasThere = ({ memberId }) => !newcomers.has(memberId);
+      return walks.map((walk, index) => {
+        const rest = walk.next(SIZE, admits);
+        if (walk.isOutdated()) {
+          expect(rest).toEqual([]);
+          return 0;
+        }
+        const expected = bruteForce(truth.values(), walk.scope, searches[index].fromKm);
+        expect([...starts[index], ...rest.filter(wasThere)]).toEqual(expected.filter(wasThere));
+        return rest.length;
+      });
     });
-  });
-  expect(mostFound).toBeGreaterThan(BUCKET_SIZE);
+    expect(mostFound).toBeGreaterThan(BUCKET_SIZE);
+  },
+);
+
+it('outdates a walk when a member whom it found leaves a bucket that was halved since', () => {
+  const tree = new MemberTree();
+  const cell = { latCell: 0, lngCell: 0 };
+  const add = (member) =>
+    tree.add({ ...member, ...cell, key: keyOf(member.id), card: '', privateUntil: 0 });
+  drawn.slice(0, BUCKET_SIZE).forEach(add);
+  const anyone = { km: 5, identityMask: 255, bornAfter: -Infinity, bornBy: 9000, activeSince: 0 };
+  const walk = tree.walk({ ...anyone, ...cell, fromTier: 0, afterKey: undefined });
+  const [{ key }] = walk.next(1, () => true);
+
+  add(drawn[BUCKET_SIZE]);
+  tree.remove(key);
+  expect(walk.isOutdated()).toBe(true);
 });

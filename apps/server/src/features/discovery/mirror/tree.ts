@@ -1,5 +1,5 @@
 import type { Cell } from '@td/core/rules/place';
-import { Bucket } from './bucket';
+import { Bucket, BUCKET_SIZE } from './bucket';
 import type { Entry } from './entry';
 import { KeyMap } from './key-map';
 import type { Key } from './keys';
@@ -7,7 +7,6 @@ import { Region } from './region';
 import type { Scope } from './scope';
 import { Walk } from './walk';
 
-export const BUCKET_SIZE = 256;
 /** One level for each bit of a latitude and a longitude. A region this deep is a single cell. */
 const CELL_DEPTH = 32;
 
@@ -32,7 +31,8 @@ function addBelow(region: Region, depth: number, entry: Entry): void {
     content.add(entry);
   } else {
     region.content = [new Region(), new Region()];
-    for (const moved of [...content.entries(), entry]) addBelow(region, depth, moved);
+    for (const moved of content.retire()) addBelow(region, depth, moved);
+    addBelow(region, depth, entry);
   }
 }
 

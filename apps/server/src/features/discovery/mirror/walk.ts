@@ -1,15 +1,11 @@
 import FlatQueue from 'flatqueue';
-import { Bucket, type Candidate } from './bucket';
+import { Bucket } from './bucket';
 import { CandidateQueue } from './candidate-queue';
 import { foundFrom, type Found } from './entry';
-import { kmOf } from './order';
 import type { Region } from './region';
 import type { Admits, Scope } from './scope';
 
-/**
- * The members in scope, in order. It opens only the regions that could hold the next of them. If the
- * tree changes between two calls, it stays right about every member who did not change.
- */
+/** The members in scope, in order. It opens only the regions that could hold the next of them. */
 export class Walk {
   /** By the least whole kilometres at which each could hold someone. */
   private readonly regions = new FlatQueue<Region>();
@@ -25,20 +21,31 @@ export class Walk {
   /** A later call may admit fewer members than an earlier one, but no others. */
   next(count: number, admits: Admits): Found[] {
     const found: Found[] = [];
+    if (this.isOutdated()) return found;
     while (found.length < count) {
-      const candidate = this.nextCandidate(admits);
-      if (!candidate) break;
-      const entry = candidate.bucket.find(candidate);
-      if (entry && admits(entry)) found.push(foundFrom(entry, kmOf(candidate.tier)));
+      const km = this.reachNextMember(admits);
+      const entry = this.candidates.pop();
+      if (!entry) break;
+      if (admits(entry)) found.push(foundFrom(entry, km));
     }
     return found;
   }
 
-  private nextCandidate(admits: Admits): Candidate | undefined {
+  /**
+   * A bucket that it opened has changed, and it goes no further. Until then it is right about every
+   * member but those who were added behind it.
+   */
+  isOutdated(): boolean {
+    return this.candidates.isOutdated();
+  }
+
+  /** Returns how far away they are. */
+  private reachNextMember(admits: Admits): number {
     const { regions, candidates } = this;
     for (;;) {
-      const region = (regions.peekValue() ?? Infinity) <= candidates.leastKm() && regions.pop();
-      if (!region) return candidates.pop();
+      const km = candidates.leastKm();
+      const region = (regions.peekValue() ?? Infinity) <= km && regions.pop();
+      if (!region) return km;
       this.open(region, admits);
     }
   }
@@ -46,7 +53,7 @@ export class Walk {
   private open({ content }: Region, admits: Admits): void {
     const { scope } = this;
     if (content instanceof Bucket) {
-      content.scan(scope, admits, this.candidates);
+      this.candidates.scan(content, scope, admits);
       return;
     }
     for (const half of content) {
