@@ -75,7 +75,9 @@ export function openPostgres(url: string, log: Logger, { patient = false } = {})
             throw error;
           }
         },
-        release: () => client.release(isBroken),
+        release() {
+          client.release(isBroken);
+        },
       };
     },
     () => pool.end(),

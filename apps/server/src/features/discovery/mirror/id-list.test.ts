@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { setUpServer } from '../../../../test/setup';
-import { idListOf, keysIn } from './id-list';
+import { idListOf, IdSet } from './id-list';
 import { keyOf } from './keys';
 
 const server = setUpServer();
@@ -15,7 +15,7 @@ async function listedByDatabase(ids: string[]) {
 it('finds exactly the ids that the database listed', async () => {
   const anyIds = fc.array(fc.uuid(), { size: 'medium' });
   const property = fc.asyncProperty(fc.array(anyIds), anyIds, async (lists, others) => {
-    const keys = keysIn(...(await Promise.all([[], ...lists].map(listedByDatabase))));
+    const keys = new IdSet(await Promise.all([[], ...lists].map(listedByDatabase)));
     const listed = lists.flat();
     const asked = [...listed, ...others];
     expect(asked.map((id) => keys.has(keyOf(id)))).toEqual(asked.map((id) => listed.includes(id)));

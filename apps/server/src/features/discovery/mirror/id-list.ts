@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { KeyMap } from './key-map';
-import { KEY_BYTES, readKey } from './keys';
+import { KEY_BYTES, readKey, type Key } from './keys';
 
 /** PostgreSQL's binary form of an array of ids, in base 64. It is far quicker than their text. */
 export type IdList = string;
@@ -15,7 +15,7 @@ export function idListOf(query: RawBuilder<unknown>): RawBuilder<IdList> {
   return sql`encode(array_send(array(${query})), 'base64')`;
 }
 
-export function keysIn(...lists: IdList[]): KeyMap {
+function keysIn(lists: IdList[]): KeyMap {
   const arrays = lists.map((ids) => Buffer.from(ids, 'base64'));
   const keys = new KeyMap(arrays.reduce((bytes, { length }) => bytes + length, 0) / ITEM_BYTES);
   for (const { buffer, byteOffset, length } of arrays) {
@@ -25,4 +25,15 @@ export function keysIn(...lists: IdList[]): KeyMap {
     }
   }
   return keys;
+}
+
+/** Reads its lists when first asked, since many searches meet no private member, or nobody. */
+export class IdSet {
+  private keys: KeyMap | undefined;
+
+  constructor(private readonly lists: IdList[]) {}
+
+  has(key: Key): boolean {
+    return (this.keys ??= keysIn(this.lists)).has(key);
+  }
 }

@@ -15,8 +15,8 @@ const IS_FROM_THIS_RUN = sql`database_started_at is not distinct from pg_postmas
 
 /** The present moment, or no row if the log is lost. `tableoid` tells it from a restored dump's. */
 export const BOOKMARK = sql<Bookmark>`
-  select concat(id, tableoid) as "logId", pg_current_snapshot()::text as snapshot,
-    pruned_through::text as "prunedThrough"
+  select concat(id, tableoid) as "logId", pg_current_snapshot() as snapshot,
+    pruned_through as "prunedThrough"
   from member_log where ${IS_FROM_THIS_RUN}`;
 
 /** Starts an empty log, unless there is one from this run of the database. */

@@ -88,7 +88,7 @@ it('keeps the swipes of an overtaken search, and does not read them again', asyn
 
   const { exceptions } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
   expect(exceptions.hidden.has(keyOf(member.id))).toBe(true);
-  const asksForSwipes = (values) => values.includes(true);
+  const asksForSwipes = (values) => !values.includes(null);
   expect(asked.map(asksForSwipes)).toEqual([true, false, false]);
 });
 

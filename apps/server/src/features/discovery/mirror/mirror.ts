@@ -1,8 +1,7 @@
 import type { DatabasePool } from '../../../platform/database/database';
 import type { Exception } from '../../members/visibility';
 import { ABOUT_NOBODY, advance, makeCopy, type Copy } from './copy';
-import { keysIn, type IdList } from './id-list';
-import type { KeyMap } from './key-map';
+import { IdSet, type IdList } from './id-list';
 import type { Change, Question } from './news';
 import type { MemberTree } from './tree';
 
@@ -12,7 +11,7 @@ const MAX_ATTEMPTS = 20;
 interface Answer<Draft> {
   tree: MemberTree;
   changes: Change[];
-  exceptions: Record<Exception, KeyMap>;
+  exceptions: Record<Exception, IdSet>;
   /** Made from this tree before the changes came, so it may be wrong about those who changed. */
   draft: Draft | undefined;
 }
@@ -61,7 +60,10 @@ export function createMirror(db: DatabasePool): Mirror {
         hidden.push(news.hidden);
         // Older exceptions on newer members could show one who blocked the viewer, then went public.
         if (isOvertaken) continue;
-        const exceptions = { hidden: keysIn(...hidden), privateLikers: keysIn(news.privateLikers) };
+        const exceptions = {
+          hidden: new IdSet(hidden),
+          privateLikers: new IdSet([news.privateLikers]),
+        };
         return { tree: copy.tree, changes: news.changes, exceptions, draft };
       }
       throw new Error('The members changed faster than they could be read.');

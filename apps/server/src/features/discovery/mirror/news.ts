@@ -25,17 +25,24 @@ export interface News extends Bookmark, Record<Exception, IdList> {
   changes: Change[];
 }
 
+interface Terms {
+  viewerId: string;
+  /** Null reads no swipes. */
+  swiperId: string | null;
+  since: Snapshot;
+}
+
 const changesSince = (snapshot: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   case when exists (select from member_changes where changed_in >= pg_snapshot_xmin(${snapshot}))
   then members_changed(${snapshot}, ${sql.lit(MAX_CHANGES)}) end`;
 
 /** Fields between tabs, since a column for each costs both ends more. JSON escapes its own tabs. */
-const findFields = defineStatement<Question & { since: Snapshot }, { fields: string }>(
-  { viewerId: 'uuid', hidesSwiped: 'boolean', since: 'pg_snapshot' },
+const findFields = defineStatement<Terms, { fields: string }>(
+  { viewerId: 'uuid', swiperId: 'uuid', since: 'pg_snapshot' },
   ($) => {
     const { hidden, privateLikers } = exceptionsFor($.viewerId);
     const hiddenOrSwiped = sql`${hidden} union all
-      select to_user from swipes where ${$.hidesSwiped} and in_force and from_user = ${$.viewerId}`;
+      select to_user from swipes where in_force and from_user = ${$.swiperId}`;
     return sql`
       select concat_ws(chr(9), "logId", snapshot, "prunedThrough", ${idListOf(hiddenOrSwiped)},
         ${idListOf(privateLikers)}, coalesce(${changesSince($.since)}, '[]')) as fields
@@ -51,7 +58,8 @@ export async function findNews(
   { viewerId, hidesSwiped }: Question,
   since: Snapshot,
 ): Promise<News | undefined> {
-  const [row] = await findFields(connection, { viewerId, hidesSwiped, since });
+  const swiperId = hidesSwiped ? viewerId : null;
+  const [row] = await findFields(connection, { viewerId, swiperId, since });
   if (!row) return undefined;
   const fields = row.fields.split('\t') as Fields;
   const [logId, snapshot, prunedThrough, hidden, privateLikers, changesJson] = fields;
