@@ -5,6 +5,7 @@ import { block, pass } from '../../../test/likes';
 import { BERLIN, kmAway, type TestMember } from '../../../test/members';
 import { setUpServer } from '../../../test/setup';
 import { PAGE_FETCH_SIZE } from '../../platform/paging';
+import { markActive } from '../profiles/queries';
 import { createMirror, type Mirror } from './mirror/mirror';
 import { findPage } from './page';
 
@@ -31,6 +32,7 @@ const passNearest = (count: number) =>
 
 it.each<[string, () => Promise<unknown>, number?]>([
   ['one in it is renamed', () => edit(crowd[0], { displayName: 'Renamed' })],
+  ['one in it comes online', () => markActive(server.db, crowd[0].id, server.clock.now())],
   ['one in it moves far away', () => edit(crowd[0], cellOf(kmAway(400)))],
   ['one in it leaves', () => edit(crowd[0], { onboarded: false })],
   ['one in it blocks the viewer', () => block(crowd[0], viewer)],

@@ -11,6 +11,7 @@ import { chat } from './migrations/008-chat';
 import { discovery } from './migrations/009-discovery';
 import { memberLog } from './migrations/010-member-log';
 import { estrangements } from './migrations/011-estrangements';
+import { loggedActivity } from './migrations/012-logged-activity';
 
 /** Forward only: a released script is never edited, and a change is a new one at the end. */
 const SCRIPTS = {
@@ -25,6 +26,7 @@ const SCRIPTS = {
   '009-discovery': discovery,
   '010-member-log': memberLog,
   '011-estrangements': estrangements,
+  '012-logged-activity': loggedActivity,
 };
 
 const migrations = Object.fromEntries(

@@ -36,7 +36,7 @@ export class Bucket {
   private readonly rows = new ByteList();
   private readonly cards = new ByteList();
   private readonly runBytes = IDENTITIES.map(() => 0);
-  /** Rises with each change, after which an index may be another member's. */
+  /** Rises with each change, which outdates what a scan has met. */
   version = 0;
 
   get size(): number {
@@ -44,6 +44,7 @@ export class Bucket {
   }
 
   add(entry: Entry): void {
+    this.version++;
     const cardStart = this.cards.length;
     const cardLength = Buffer.byteLength(entry.card);
     this.cards.open(cardStart, cardLength);
@@ -70,6 +71,7 @@ export class Bucket {
     const row = this.rowOf(key);
     if (row === undefined) return;
 
+    this.version++;
     const cardStart = view.getInt32(row + OFFSET.cardStart);
     const cardLength = view.getInt32(row + OFFSET.cardLength);
     this.resizeRun(view.getUint16(row + OFFSET.identityBit), -ROW_BYTES);
@@ -78,6 +80,15 @@ export class Bucket {
     for (let at = OFFSET.cardStart; at < this.rows.length; at += ROW_BYTES) {
       if (view.getInt32(at) > cardStart) view.setInt32(at, view.getInt32(at) - cardLength);
     }
+  }
+
+  /** Keeps the later time, since the log does not give them in order. */
+  markActive(key: Key, at: number): void {
+    const { view } = this.rows;
+    const row = this.rowOf(key);
+    if (row === undefined || at <= view.getFloat64(row + OFFSET.lastActiveAt)) return;
+    view.setFloat64(row + OFFSET.lastActiveAt, at);
+    this.version++;
   }
 
   /**
@@ -157,7 +168,6 @@ export class Bucket {
 
   /** Returns where the run now ends. */
   private resizeRun(identityBit: number, bytes: number): number {
-    this.version++;
     const run = runOf(identityBit);
     this.runBytes[run] = (this.runBytes[run] ?? 0) + bytes;
     return this.runBytes.reduce((end, length, index) => (index <= run ? end + length : end));

@@ -2,7 +2,7 @@ import type { Connection, DatabasePool } from '../../../platform/database/databa
 import { entryOf } from './entry';
 import { keyOf } from './keys';
 import { loadMembers } from './load';
-import { findNews, MAX_CHANGES, type News, type Question } from './news';
+import { findNews, MAX_CHANGES, type Change, type News, type Question } from './news';
 import { isAhead, type Snapshot } from './snapshot';
 import type { MemberTree } from './tree';
 
@@ -34,6 +34,17 @@ function holdsEveryChange(news: News, logId: string, since: Snapshot): boolean {
   );
 }
 
+/** Rows come last, since they are of the present and a logged time may not be. */
+function apply(changes: Change[], tree: MemberTree): void {
+  for (const { memberId, activeAt } of changes) {
+    if (activeAt !== null) tree.markActive(keyOf(memberId), activeAt);
+  }
+  for (const { memberId, activeAt, row } of changes) {
+    if (activeAt === null) tree.remove(keyOf(memberId));
+    if (row) tree.add(entryOf(row));
+  }
+}
+
 export interface Progress {
   news: News;
   /** The answer to another question came first, with a later change. */
@@ -52,12 +63,7 @@ export async function advance(
 
   const changesRead = readBefore + news.changes.length;
   if (changesRead < copy.place.changesRead) return { news, isOvertaken: true };
-  if (changesRead > copy.place.changesRead) {
-    for (const { memberId, row } of news.changes) {
-      copy.tree.remove(keyOf(memberId));
-      if (row) copy.tree.add(entryOf(row));
-    }
-  }
+  if (changesRead > copy.place.changesRead) apply(news.changes, copy.tree);
   copy.place = { snapshot: news.snapshot, changesRead };
   return { news, isOvertaken: false };
 }

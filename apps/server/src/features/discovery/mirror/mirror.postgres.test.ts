@@ -1,4 +1,5 @@
 import { profilesApi } from '@td/core/api/profiles';
+import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startPostgres } from '../../../../../../tooling/postgres';
@@ -8,6 +9,7 @@ import { seenIn } from '../../../../test/mirror';
 import { createTestServer } from '../../../../test/server';
 import { setUpServer } from '../../../../test/setup';
 import type { Connection, Database, DatabasePool } from '../../../platform/database/database';
+import { markActive } from '../../profiles/queries';
 import { keyOf } from './keys';
 import { createMirror, type Mirror } from './mirror';
 
@@ -31,6 +33,20 @@ it('catches a change that began before another but was committed after it', asyn
     expect(await namesIn(mirror)).toEqual(['Quicker', 'Slow']);
   });
   expect(await namesIn(mirror)).toEqual(['Quicker', 'Slower']);
+});
+
+it('keeps the later of two heartbeats, though its transaction began first', async () => {
+  const { id } = await server.addMember();
+  const mirror = createMirror(server.db);
+  await mirror.catchUp();
+  const [earlier, later] = [1, 2].map((minutes) => addMinutes(server.clock.now(), minutes));
+
+  await server.db.transaction().execute(async (trx) => {
+    await sql`select pg_current_xact_id()`.execute(trx);
+    await markActive(server.db, id, earlier);
+    await markActive(trx, id, later);
+  });
+  expect(await seenIn(mirror, later)).toMatchObject([{ lastActiveAt: later }]);
 });
 
 /** A mirror whose next answer is held up on its way, for as long as `meanwhile` takes. */

@@ -1,11 +1,13 @@
 import { profilesApi } from '@td/core/api/profiles';
 import { cellOf } from '@td/core/rules/place';
+import { addMinutes } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { kmAway, type TestMember } from '../../../../test/members';
 import { seenIn } from '../../../../test/mirror';
 import { setUpServer } from '../../../../test/setup';
+import { markActive } from '../../profiles/queries';
 import { ABOUT_NOBODY, advance, makeCopy } from './copy';
 import { pruneLog } from './log';
 import { createMirror, type Mirror } from './mirror';
@@ -28,6 +30,12 @@ async function setUp() {
 }
 
 const edits = (body: object) => (member: TestMember) => member.call(profilesApi.update, { body });
+const activeIn =
+  (...minutes: number[]) =>
+  async ({ id }: TestMember) => {
+    for (const minute of minutes)
+      await markActive(server.db, id, addMinutes(server.clock.now(), minute));
+  };
 const AWKWARD = { displayName: 'Zoë "Z" \\ 🏳️‍⚧️', pronouns: 'null', identityLabel: '{a,b}' };
 
 it.each<[string, (member: TestMember) => unknown, object[]]>([
@@ -48,6 +56,13 @@ it.each<[string, (member: TestMember) => unknown, object[]]>([
   ['a suspension', () => run(`update users set status = 'suspended'`), []],
   ['an erased account', () => run('delete from users'), []],
   ['an erased profile', () => run('delete from profiles'), []],
+  ['heartbeats', activeIn(1, 2), [{}]],
+  ['heartbeats whose clock is set back', activeIn(1, -20, -10), []],
+  [
+    'a heartbeat after a suspension',
+    (member) => run(`update users set status = 'suspended'`).then(() => activeIn(1)(member)),
+    [],
+  ],
   ['erased presence', () => run('delete from presence'), []],
   ['a newcomer', () => server.addMember({ online: true }), [{}, {}]],
 ])('follows %s without reading everyone again', async (_, change, expected) => {
@@ -56,6 +71,20 @@ it.each<[string, (member: TestMember) => unknown, object[]]>([
   expect(await seen(mirror)).toMatchObject(expected);
   expect(await seen(mirror)).toEqual(await seen(createMirror(server.db)));
   expect(await treeOf(mirror)).toBe(tree);
+});
+
+it('learns of a heartbeat from the log alone', async () => {
+  const member = await server.addMember();
+  await run('delete from presence');
+  const mirror = createMirror(server.db);
+  expect(await seen(mirror)).toEqual([]);
+
+  await member.call(profilesApi.heartbeat);
+  const now = server.clock.now();
+  expect((await mirror.catchUp()).changes).toEqual([
+    { memberId: member.id, activeAt: now.getTime(), row: null },
+  ]);
+  expect(await seen(mirror)).toMatchObject([{ lastActiveAt: now }]);
 });
 
 it('misses nothing that is logged between two prunings', async () => {

@@ -17,7 +17,9 @@ export interface Question {
 
 export interface Change {
   memberId: string;
-  /** Null for a member who is not discoverable now. */
+  /** When they were active, if that is all that changed. */
+  activeAt: number | null;
+  /** For any other change, the member as they are now, unless they are not discoverable. */
   row: EntryRow | null;
 }
 

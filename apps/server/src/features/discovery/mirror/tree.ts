@@ -53,17 +53,25 @@ export class MemberTree {
   }
 
   remove(key: Key): void {
-    const cell = this.cells.get(key);
-    if (cell === undefined) return;
+    this.bucketOf(key)?.remove(key);
     this.cells.delete(key);
-    let { content } = this.world;
-    for (let depth = 0; !(content instanceof Bucket); depth++) {
-      ({ content } = content[halfOf(unpacked(cell), key, depth)]);
-    }
-    content.remove(key);
+  }
+
+  markActive(key: Key, at: number): void {
+    this.bucketOf(key)?.markActive(key, at);
   }
 
   walk(scope: Scope): Walk {
     return new Walk(this.world, scope);
+  }
+
+  private bucketOf(key: Key): Bucket | undefined {
+    const cell = this.cells.get(key);
+    if (cell === undefined) return undefined;
+    let { content } = this.world;
+    for (let depth = 0; !(content instanceof Bucket); depth++) {
+      ({ content } = content[halfOf(unpacked(cell), key, depth)]);
+    }
+    return content;
   }
 }
