@@ -44,3 +44,16 @@ it('stops by itself after about two pages, if no answer ever comes', () => {
   const [{ latCell: taken }] = walk.next(1, () => true);
   expect(Math.round(taken / PAGE_FETCH_SIZE)).toBe(2);
 });
+
+it.each([
+  { km: 500, latCell: -1, isKept: false },
+  // The page ends 30 cells to the north, which is the same whole kilometre.
+  { km: 500, latCell: -30, isKept: false },
+  { km: 500, latCell: -31, isKept: true },
+  { km: 5, latCell: -4, isKept: false },
+  { km: 5, latCell: -5, isKept: true },
+])('weighs a newcomer to a region that it did not open: %o', ({ km, latCell, isKept }) => {
+  const draft = new Draft(tree.walk({ ...newWalk().scope, km }), () => true);
+  const page = draft.complete([{ row: { latCell, lngCell: 0 } }], () => true);
+  expect(page !== undefined).toBe(isKept);
+});

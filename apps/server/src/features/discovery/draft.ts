@@ -21,7 +21,7 @@ export class Draft {
     if (this.add(PAGE_FETCH_SIZE)) setImmediate(() => this.addSparesWhileIdle());
   }
 
-  /** The page that it leads to, unless a member in or near that page has changed. */
+  /** The page that it leads to, unless its walk is outdated or someone has come within its reach. */
   complete(changes: Change[], admits: Admits): Found[] | undefined {
     this.isComplete = true;
     const { members, rest } = this;

@@ -24,7 +24,7 @@ const ROW_BYTES = 53;
 export const BUCKET_SIZE = 256;
 
 /** Takes a member in scope: their index here, and their tier with their key's start as its fraction. */
-type Collect = (index: number, place: number) => void;
+type Collect = (index: number, priority: number) => void;
 
 const runOf = (identityBit: number): number => 31 - Math.clz32(identityBit);
 
@@ -92,8 +92,8 @@ export class Bucket {
   }
 
   /**
-   * Gives up its members to the buckets that take its place. If all were alive at once, V8 might
-   * take entries for long-lived, and put those of every later search in its old generation.
+   * Gives up its members one at a time. If a bucketful were alive at once, V8 might take entries
+   * for long-lived, and put those of every later search in its old generation.
    */
   *retire(): Generator<Entry> {
     this.version++;
@@ -161,8 +161,7 @@ export class Bucket {
     const tier = tierOf(km, view.getUint8(row + OFFSET.completeness));
     const { fromTier, afterKey } = scope;
     const wasShown =
-      tier < fromTier ||
-      (tier === fromTier && afterKey && compareKeys(this.keyAt(index), afterKey) <= 0);
+      tier < fromTier || (tier === fromTier && afterKey && compareKeys(key, afterKey) <= 0);
     if (km < scope.km && !wasShown) collect(index, tier + (key[0] >>> 0) / 2 ** 32);
   }
 

@@ -17,7 +17,7 @@ export class CandidateQueue {
   scan(bucket: Bucket, scope: Scope, admits: Admits): void {
     const first = this.scans.length * BUCKET_SIZE;
     this.scans.push({ bucket, version: bucket.version });
-    bucket.scan(scope, admits, (index, place) => this.heap.push(first + index, place));
+    bucket.scan(scope, admits, (index, priority) => this.heap.push(first + index, priority));
   }
 
   isOutdated(): boolean {
@@ -34,18 +34,18 @@ export class CandidateQueue {
   }
 
   private takeFirst(): Candidate | undefined {
-    const place = this.heap.peekValue();
+    const priority = this.heap.peekValue();
     const first = this.heap.pop();
-    if (place === undefined || first === undefined) return undefined;
+    if (priority === undefined || first === undefined) return undefined;
     // Ids are random, so it is rare that two of them start alike.
-    const rival = place === this.heap.peekValue() ? this.takeFirst() : undefined;
+    const rival = priority === this.heap.peekValue() ? this.takeFirst() : undefined;
     if (rival === undefined) return first;
-    const isAhead = compareKeys(this.keyOf(first), this.keyOf(rival)) < 0;
-    this.heap.push(isAhead ? rival : first, place);
+    const isAhead = compareKeys(this.keyFor(first), this.keyFor(rival)) < 0;
+    this.heap.push(isAhead ? rival : first, priority);
     return isAhead ? first : rival;
   }
 
-  private keyOf(candidate: Candidate): Key {
+  private keyFor(candidate: Candidate): Key {
     return this.bucketOf(candidate).keyAt(candidate % BUCKET_SIZE);
   }
 

@@ -34,13 +34,15 @@ function holdsEveryChange(news: News, logId: string, since: Snapshot): boolean {
   );
 }
 
-/** Rows come last, since they are of the present and a logged time may not be. */
 function apply(changes: Change[], tree: MemberTree): void {
-  for (const { memberId, activeAt } of changes) {
-    if (activeAt !== null) tree.markActive(keyOf(memberId), activeAt);
+  const reread: Change[] = [];
+  for (const change of changes) {
+    if (change.activeAt) tree.markActive(keyOf(change.memberId), change.activeAt);
+    else reread.push(change);
   }
-  for (const { memberId, activeAt, row } of changes) {
-    if (activeAt === null) tree.remove(keyOf(memberId));
+  // These come last, since they are of the present and a logged time may not be.
+  for (const { memberId, row } of reread) {
+    tree.remove(keyOf(memberId));
     if (row) tree.add(entryOf(row));
   }
 }

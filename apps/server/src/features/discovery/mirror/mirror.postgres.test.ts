@@ -1,7 +1,7 @@
 import { profilesApi } from '@td/core/api/profiles';
 import { addMinutes } from 'date-fns';
 import { sql } from 'kysely';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, inject, it, onTestFinished, vi } from 'vitest';
 import { startPostgres } from '../../../../../../tooling/postgres';
 import { openTestDatabase } from '../../../../test/database';
 import { block, pass } from '../../../../test/likes';
@@ -35,18 +35,35 @@ it('catches a change that began before another but was committed after it', asyn
   expect(await namesIn(mirror)).toEqual(['Quicker', 'Slower']);
 });
 
-it('keeps the later of two heartbeats, though its transaction began first', async () => {
-  const { id } = await server.addMember();
-  const mirror = createMirror(server.db);
-  await mirror.catchUp();
-  const [earlier, later] = [1, 2].map((minutes) => addMinutes(server.clock.now(), minutes));
+it.each([2, -2])(
+  'keeps the heartbeat written last, at %i minutes, though its transaction began first',
+  async (minutes) => {
+    const { id } = await server.addMember();
+    const mirror = createMirror(server.db);
+    await mirror.catchUp();
+    const now = server.clock.now();
 
-  await server.db.transaction().execute(async (trx) => {
-    await sql`select pg_current_xact_id()`.execute(trx);
-    await markActive(server.db, id, earlier);
-    await markActive(trx, id, later);
-  });
-  expect(await seenIn(mirror, later)).toMatchObject([{ lastActiveAt: later }]);
+    await server.db.transaction().execute(async (trx) => {
+      await sql`select pg_current_xact_id()`.execute(trx);
+      await markActive(server.db, id, addMinutes(now, 1));
+      await markActive(trx, id, addMinutes(now, minutes));
+    });
+    expect(await seenIn(mirror, now)).toMatchObject([{ lastActiveAt: addMinutes(now, minutes) }]);
+  },
+);
+
+it('hides a suspended member on a database put back to before heartbeats carried a time', async () => {
+  const db = await openTestDatabase(inject('postgresUrl'), '011-estrangements');
+  const own = await createTestServer(db);
+  onTestFinished(() => own.app.close().then(() => db.destroy()));
+  await own.addMember({ displayName: 'Ada', online: true });
+  const mirror = createMirror(db);
+  const { tree } = await mirror.catchUp();
+  const remove = vi.spyOn(tree, 'remove');
+
+  await db.updateTable('users').set({ status: 'suspended' }).execute();
+  expect(await namesIn(mirror)).toEqual([]);
+  expect(remove).toHaveBeenCalledOnce();
 });
 
 /** A mirror whose next answer is held up on its way, for as long as `meanwhile` takes. */
@@ -104,7 +121,7 @@ it('keeps the swipes of an overtaken search, and does not read them again', asyn
 
   const { exceptions } = await mirror.catchUp({ viewerId: viewer.id, hidesSwiped: true });
   expect(exceptions.hidden.has(keyOf(member.id))).toBe(true);
-  const asksForSwipes = (values) => !values.includes(null);
+  const asksForSwipes = ([, swiperId]) => swiperId === viewer.id;
   expect(asked.map(asksForSwipes)).toEqual([true, false, false]);
 });
 

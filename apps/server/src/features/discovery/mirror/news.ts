@@ -17,7 +17,7 @@ export interface Question {
 
 export interface Change {
   memberId: string;
-  /** When they were active, if that is all that changed. */
+  /** When they were active, if all that changed is that this time moved on. */
   activeAt: number | null;
   /** For any other change, the member as they are now, unless they are not discoverable. */
   row: EntryRow | null;

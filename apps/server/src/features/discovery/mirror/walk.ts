@@ -18,7 +18,7 @@ export class Walk {
     this.regions.push(world, 0);
   }
 
-  /** A later call may admit fewer members than an earlier one, but no others. */
+  /** A later call may admit fewer members, but no others. Once outdated, it gives nobody. */
   next(count: number, admits: Admits): Found[] {
     const found: Found[] = [];
     if (this.isOutdated()) return found;
@@ -31,10 +31,7 @@ export class Walk {
     return found;
   }
 
-  /**
-   * A bucket that it opened has changed, and it goes no further. Until then it is right about every
-   * member but those who were added behind it.
-   */
+  /** A bucket that it opened has changed. Until then it can miss only members added since it began. */
   isOutdated(): boolean {
     return this.candidates.isOutdated();
   }

@@ -1,5 +1,8 @@
 /** Most changes are heartbeats. Their time now travels in the log, so no server rereads the member. */
 export const loggedActivity = `
+-- A heartbeat locks this table before the log, and the other order could deadlock with one.
+lock table presence in share row exclusive mode;
+
 -- In milliseconds. Null for any other change.
 alter table member_changes add active_at double precision;
 
