@@ -1,5 +1,5 @@
 import type { Subscription } from '@td/core/rules/entitlement';
-import type { Nullable, Selectable } from 'kysely';
+import type { CompiledQuery, Nullable, Selectable, SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../platform/database/database';
 import type { Member } from '../../platform/http/caller';
 
@@ -7,7 +7,10 @@ type UserColumns = Pick<Selectable<Tables['users']>, 'id' | 'role' | 'status'>;
 type ProfileColumns = Omit<Member, keyof UserColumns | 'sessionId' | 'entitlement' | 'onboarded'>;
 type CallerRow = UserColumns & Nullable<Subscription & ProfileColumns & { onboarded: boolean }>;
 
-export function findCallerRow(db: Database, sessionId: string): Promise<CallerRow | undefined> {
+function selectCaller(
+  db: Database,
+  sessionId: string,
+): Pick<SelectQueryBuilder<Tables, never, CallerRow>, 'compile' | 'execute'> {
   return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -16,8 +19,19 @@ export function findCallerRow(db: Database, sessionId: string): Promise<CallerRo
     .select(['users.id', 'role', 'status', 'plan', 'state', 'currentPeriodEnd', 'onboarded'])
     .select(['genderIdentity', 'interestedIn', 'latCell', 'lngCell'])
     .select(['filterAgeMin', 'filterAgeMax', 'filterDistanceKm', 'filterIdentities'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId);
+}
+
+/** Kept, since every request and frame asks it, and building it took 7% of a busy server's time. */
+let callerQuery: CompiledQuery | undefined;
+
+export async function findCallerRow(
+  db: Database,
+  sessionId: string,
+): Promise<CallerRow | undefined> {
+  callerQuery ??= selectCaller(db, sessionId).compile();
+  const { rows } = await db.executeQuery<CallerRow>({ ...callerQuery, parameters: [sessionId] });
+  return rows[0];
 }
 
 export async function insertSession(
