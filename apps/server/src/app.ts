@@ -15,7 +15,7 @@ import { profileRoutes } from './features/profiles/routes';
 import { pushRoutes } from './features/push/routes';
 import { serveSocket } from './features/realtime/socket';
 import { safetyRoutes } from './features/safety/routes';
-import { authenticate } from './features/sessions/callers';
+import { createEntrance } from './features/sessions/entrance';
 import { sessionRoutes } from './features/sessions/routes';
 import { healthRoutes } from './platform/http/health';
 import { createRouter, type Router } from './platform/http/router';
@@ -46,9 +46,10 @@ const FEATURES: ((route: Router, platform: Platform) => Promise<void> | void)[] 
 export async function buildApp(platform: Platform, webRoot?: string): Promise<FastifyInstance> {
   const server = await createHttpServer(platform);
   await server.register(multipart);
-  await serveSocket(server, platform);
+  const authenticate = createEntrance(platform);
+  await serveSocket(server, { ...platform, authenticate });
 
-  const route = createRouter(server, platform.clock, (token) => authenticate(platform, token));
+  const route = createRouter(server, platform.clock, authenticate);
   for (const addRoutes of FEATURES) await addRoutes(route, platform);
 
   if (webRoot) await serveWebApp(server, webRoot);

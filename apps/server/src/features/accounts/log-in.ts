@@ -1,17 +1,18 @@
 import type { Credentials } from '@td/core/api/accounts';
 import type { Parts } from '../../platform/platform';
+import { createQueue } from '../../platform/queue';
 import { Refusal } from '../../platform/refusal';
 import { startSession, type IssuedSession } from '../sessions/sessions';
 import { FAILED_LOGINS, FAILED_LOGINS_PER_EMAIL, refundAll, spendAll, type Use } from './limits';
 import { emailLogin } from './logins';
-import { createQueue, isRightPassword } from './passwords';
+import { isRightPassword, SIGN_IN_PATIENCE } from './passwords';
 import { findAccountByLogin, holdAccountByLogin } from './queries';
 
 /**
  * An attempt counts as failed until it succeeds, so guesses made at once cannot pass a limit.
  * Few are let in at a time, so a rush of right passwords does not reach one.
  */
-const inTurn = createQueue(4);
+const inTurn = createQueue(4, SIGN_IN_PATIENCE);
 
 async function sessionFor(
   parts: Parts<'db' | 'clock' | 'secrets'>,

@@ -1,23 +1,17 @@
 import { hash, verify } from '@node-rs/argon2';
-import { Semaphore, withTimeout } from 'async-mutex';
-import { Refusal } from '../../platform/refusal';
+import { createQueue, type Patience } from '../../platform/queue';
 
 /** OWASP's minimum for argon2id, which is the library's default algorithm. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 /** One core's worth, some 50 logins a second, so that a rush of them cannot slow browsing. */
 const HASHES_AT_ONCE = 1;
-const LONGEST_WAIT_MS = 10_000;
 
-/** Runs `size` tasks at a time, and refuses one that has waited too long for its turn. */
-export function createQueue(
-  size: number,
-): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  const busy = new Refusal('try_later', 'Many people are signing in. Try again shortly.');
-  const turns = withTimeout(new Semaphore(size), LONGEST_WAIT_MS, busy);
-  return (task) => turns.runExclusive(task);
-}
+export const SIGN_IN_PATIENCE: Patience = {
+  longestWaitMs: 10_000,
+  apology: 'Many people are signing in. Try again shortly.',
+};
 
-const inTurn = createQueue(HASHES_AT_ONCE);
+const inTurn = createQueue(HASHES_AT_ONCE, SIGN_IN_PATIENCE);
 
 export function hashPassword(password: string): Promise<string> {
   return inTurn(() => hash(password, COST));

@@ -2,11 +2,16 @@ import type { WebSocket } from '@fastify/websocket';
 import { ERROR_STATUS, type ErrorCode } from '@td/core/api/errors';
 import { clientFrame, TOPICS, type ServerFrame } from '@td/core/api/socket';
 import type { MemberEvent } from '../../platform/events/events';
-import { requireAccess, type Caller, type Member } from '../../platform/http/caller';
+import {
+  requireAccess,
+  type Authenticate,
+  type Caller,
+  type Member,
+} from '../../platform/http/caller';
 import type { Parts } from '../../platform/platform';
 import { Refusal, tryLater } from '../../platform/refusal';
 import { findMessage, toMessage } from '../chat/message-queries';
-import { authenticate, callerOf, signInAgain } from '../sessions/callers';
+import { callerOf, signInAgain } from '../sessions/callers';
 import { act, decode, errorFrame, validate } from './frames';
 import { Lane } from './lane';
 import { send, watchPeer } from './wire';
@@ -18,7 +23,7 @@ const MAX_EVENT_BACKLOG = 1000;
 const CLOSE_CODE_BASE = 4000;
 const ACCESS_LOST: readonly ErrorCode[] = ['unauthorized', 'suspended', 'onboarding_required'];
 
-export type SocketParts = Parts<'db' | 'clock' | 'secrets' | 'events' | 'log'>;
+export type SocketParts = Parts<'db' | 'clock' | 'events' | 'log'> & { authenticate: Authenticate };
 
 function asMember(caller: Caller): Member {
   requireAccess(caller, 'member');
@@ -78,9 +83,10 @@ export class Connection {
   private async admit(value: unknown): Promise<void> {
     const frame = clientFrame.safeParse(value).data;
     if (frame?.type !== 'auth') throw signInAgain();
-    const { id: userId, sessionId } = asMember(await authenticate(this.parts, frame.token));
-    if (!this.isOpen()) return;
+    // Any wait from here on is the server's, and must not pass for a bad token.
     clearTimeout(this.authTimer);
+    const { id: userId, sessionId } = asMember(await this.parts.authenticate(frame.token));
+    if (!this.isOpen()) return;
     this.signIn = { userId, sessionId };
     this.unsubscribe = this.parts.events.subscribe(userId, (event) => this.forward(event));
     this.events.add(async () => {

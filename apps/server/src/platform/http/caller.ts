@@ -25,6 +25,8 @@ export interface Member extends Account, Cell {
 
 export type Caller = Member | (Account & { onboarded: false });
 
+export type Authenticate = (accessToken: string) => Promise<Caller>;
+
 /** Throws the refusal for a caller who lacks this access. */
 export function requireAccess(caller: Caller, access: Access): void {
   if (access === 'public' || access === 'signedIn') return;

@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 import { z } from 'zod';
 import type { Clock } from '../clock';
 import { createLocalLimit, type Limit } from '../limits';
-import { requireAccess, type Caller, type Member } from './caller';
+import { requireAccess, type Authenticate, type Caller, type Member } from './caller';
 
 const REQUESTS: Limit = {
   name: 'requests',
@@ -63,7 +63,7 @@ function schemaOf(route: Route): FastifySchema {
 export function createRouter(
   server: FastifyInstance,
   clock: Clock,
-  authenticate: (accessToken: string) => Promise<Caller>,
+  authenticate: Authenticate,
 ): Router {
   const countRequest = createLocalLimit(REQUESTS, clock);
   server.decorateRequest('caller');
