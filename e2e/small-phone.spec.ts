@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { kmAway } from '../apps/server/test/members';
 import { scaleText } from './support/layout';
 import { button, field, heading, tile } from './support/locators';
@@ -95,6 +96,24 @@ test('a long name leaves a tile’s age and a profile’s arrow in sight', async
   }).toPass();
 });
 
+test('with large text, a long identity leaves a tile’s name and band in sight', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  const me = await server.addMember();
+  await server.addMember({ displayName: 'Ada', identityLabel: 'Transfeminine and genderqueer' });
+  await signIn(me, 'matches');
+  const facts = tile(page, 'Ada').getByText(/genderqueer.*<1.km/);
+  await expect(facts).toBeVisible();
+
+  await page.evaluate(scaleText, 2);
+
+  expect(await facts.evaluate((text) => text.scrollHeight - text.clientHeight)).toBe(0);
+  await expect(facts).toBeInViewport({ ratio: 1 });
+  await expect(tile(page, 'Ada').getByText('Ada')).toBeInViewport({ ratio: 1 });
+});
+
 test('with large text, the words on a profile’s photo stop at 130%', async ({
   server,
   page,
@@ -108,4 +127,38 @@ test('with large text, the words on a profile’s photo stop at 130%', async ({
   await page.evaluate(scaleText, 2);
 
   await expect(facts).toHaveCSS('font-size', '18.2px');
+});
+
+test('a name has AA contrast on a white photo, above a caption of many lines', async ({
+  server,
+  page,
+  signIn,
+}) => {
+  /** The lightest grey on which white has a contrast of 4.5. */
+  const LIGHTEST_GROUND = 0x76;
+  const me = await server.addMember();
+  const words = { identityLabel: 'Transfeminine and genderqueer', pronouns: 'she/they' };
+  const ada = await server.addMember({ displayName: 'Ada', ...words });
+  const create = { width: 300, height: 400, channels: 3, background: 'white' } as const;
+  const white = await sharp({ create }).jpeg().toBuffer();
+  for (const key of server.storedFiles.keys()) server.storedFiles.set(key, white);
+
+  for (const path of ['matches', 'quick-match', `members/${ada.id}`]) {
+    await signIn(me, path);
+    const name = page
+      .getByText(/^\W?Ada\W?(, 30)?$/)
+      .filter({ visible: true })
+      .first();
+    await expect(name).toBeVisible();
+    await page.evaluate(scaleText, 2);
+    const { x, y } = await name.boundingBox();
+    const greyAt = async (top: number) => {
+      const pixel = await page.screenshot({ clip: { x: x - 4, y: top, width: 1, height: 1 } });
+      return (await sharp(pixel).raw().toBuffer())[0];
+    };
+
+    // The photo has faded in once it shows above the name.
+    await expect.poll(() => greyAt(y - 20)).toBeGreaterThan(LIGHTEST_GROUND + 15);
+    expect(await greyAt(y), path).toBeLessThanOrEqual(LIGHTEST_GROUND);
+  }
 });

@@ -32,6 +32,8 @@ export const colors = {
   track: 'rgba(255, 255, 255, 0.25)',
   dots: 'rgba(252, 211, 170, 0.05)',
   onPhoto: 'rgba(0, 0, 0, 0.55)',
+  /** The lightest ground for a caption: white text on it has AA contrast over a white photo. */
+  shade: 'rgba(0, 0, 0, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   clear: 'transparent',
 } as const;
@@ -44,14 +46,14 @@ export const gradients = {
   glass: ['rgba(255, 255, 255, 0.08)', 'rgba(255, 255, 255, 0.02)'],
   divider: [colors.clear, 'rgba(252, 211, 170, 0.25)', 'rgba(4, 167, 199, 0.15)', colors.clear],
   underline: [colors.clear, colors.cream, colors.clear],
-  /** Keeps white text readable at the foot of any photo. */
-  photoShade: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.62)', 'rgba(0, 0, 0, 0.9)'],
+  aboveShade: ['rgba(0, 0, 0, 0)', colors.shade],
+  photoShade: [colors.shade, 'rgba(0, 0, 0, 0.9)'],
+  intoPage: [colors.shade, colors.page],
   /** Behind the silhouettes that stand in for hidden likes. Muted, since a blur saturates. */
   lagoon: ['#9CC7CD', '#3F7A85'],
   peach: ['#E9D3BE', '#BE9078'],
   rose: ['#E3C0CB', '#A2788E'],
   lilac: ['#BFBBDD', '#74709F'],
-  intoPage: ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.7)', colors.page],
 } as const;
 
 /** The drawn people on Welcome. */

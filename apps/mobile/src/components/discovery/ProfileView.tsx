@@ -11,10 +11,10 @@ import { t } from '../../i18n';
 import { bandPhrase, identityText, joinFacts } from '../../i18n/members';
 import { useSwipes } from '../../store/swipes';
 import { Button } from '../common/Button';
-import { Gradient } from '../common/Gradient';
 import { Text } from '../common/Text';
 import { FlirtedNote } from '../flirts/FlirtedNote';
 import { MemberName } from '../members/MemberName';
+import { PhotoShade } from '../members/PhotoShade';
 import { PhotoPager } from './PhotoPager';
 import { ProfileActions } from './ProfileActions';
 import { PROFILE_BAR_HEIGHT, ProfileBar } from './ProfileBar';
@@ -65,7 +65,7 @@ export function ProfileView({ member, profile, problem }: Props): ReactNode {
             style={styles.caption}
             onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
           >
-            <Gradient name="intoPage" direction="down" />
+            <PhotoShade name="intoPage" fadeHeight={SHADE_ABOVE_NAME} />
             <MemberName member={member} preset="title" role="heading" />
             <Text preset="small" color="textSoft" maxFontSizeMultiplier={textScale.confined}>
               {joinFacts(identityText(member), member.pronouns, bandPhrase(member.distanceBand))}

@@ -12,10 +12,10 @@ import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { t } from '../../i18n';
 import { bandText, identityText, joinFacts, spokenMember } from '../../i18n/members';
 import { prefetchPhoto } from '../../services/photos';
-import { Gradient } from '../common/Gradient';
 import { Text } from '../common/Text';
 import { MemberName } from '../members/MemberName';
 import { MemberPhoto } from '../members/MemberPhoto';
+import { PhotoShade } from '../members/PhotoShade';
 import { PhotoSteps } from './PhotoSteps';
 import { useCardMotion } from './useCardMotion';
 
@@ -102,7 +102,7 @@ export function SwipeCard({ member, depth, leaving, onDecide }: Props): ReactNod
           </Text>
         </Animated.View>
         <View style={styles.caption}>
-          <Gradient name="photoShade" direction="down" />
+          <PhotoShade fadeHeight={styles.caption.paddingTop} />
           <MemberName member={member} preset="title" />
           <Text preset="small" color="textSoft" maxFontSizeMultiplier={textScale.confined}>
             {facts}

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { radius, sizes, space, textScale } from '../../constants/theme';
 import { useOpenProfile } from '../../hooks/useOpenProfile';
 import { bandText, identityText, joinFacts, spokenMember } from '../../i18n/members';
-import { Gradient } from '../common/Gradient';
 import { Skeleton } from '../common/Skeleton';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { MemberName } from './MemberName';
 import { MemberPhoto } from './MemberPhoto';
+import { PhotoShade } from './PhotoShade';
 
 interface Props {
   member: Card;
@@ -37,14 +37,9 @@ export function MemberTile({
       <MemberPhoto photo={member.photo} name={member.displayName} />
       {mark !== undefined && <Tag label={mark} tone="dark" style={styles.mark} />}
       <View style={styles.caption}>
-        <Gradient name="photoShade" direction="down" />
+        <PhotoShade fadeHeight={styles.caption.paddingTop} />
         <MemberName member={member} />
-        <Text
-          preset="caption"
-          color="textSoft"
-          numberOfLines={2}
-          maxFontSizeMultiplier={textScale.confined}
-        >
+        <Text preset="caption" color="textSoft" maxFontSizeMultiplier={textScale.confined}>
           {detail}
         </Text>
       </View>
