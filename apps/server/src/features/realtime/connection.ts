@@ -85,7 +85,8 @@ export class Connection {
     if (frame?.type !== 'auth') throw signInAgain();
     // Any wait from here on is the server's, and must not pass for a bad token.
     clearTimeout(this.authTimer);
-    const { id: userId, sessionId } = asMember(await this.parts.authenticate(frame.token));
+    const caller = await this.parts.authenticate(frame.token, () => !this.isOpen());
+    const { id: userId, sessionId } = asMember(caller);
     if (!this.isOpen()) return;
     this.signIn = { userId, sessionId };
     this.unsubscribe = this.parts.events.subscribe(userId, (event) => this.forward(event));

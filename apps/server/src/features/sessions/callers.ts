@@ -2,7 +2,6 @@ import { entitlementAt } from '@td/core/rules/entitlement';
 import type { Caller } from '../../platform/http/caller';
 import type { Parts } from '../../platform/platform';
 import { Refusal } from '../../platform/refusal';
-import { sessionIdIn } from './access-tokens';
 import { findCallerRow } from './queries';
 
 export function signInAgain(): Refusal {
@@ -22,13 +21,4 @@ export async function callerOf(
   const entitlement = entitlementAt(subscription, clock.now());
   // An onboarded profile has every one of a member's fields.
   return { ...account, sessionId, entitlement, onboarded: row.onboarded ?? false } as Caller;
-}
-
-export async function authenticate(
-  parts: Parts<'db' | 'clock' | 'secrets'>,
-  accessToken: string,
-): Promise<Caller> {
-  const sessionId = sessionIdIn(parts, accessToken);
-  if (!sessionId) throw signInAgain();
-  return callerOf(parts, sessionId);
 }

@@ -1,11 +1,13 @@
 import type { Authenticate } from '../../platform/http/caller';
 import type { Parts } from '../../platform/platform';
 import { createQueue } from '../../platform/queue';
-import { authenticate } from './callers';
+import { tryLater } from '../../platform/refusal';
+import { sessionIdIn } from './access-tokens';
+import { callerOf, signInAgain } from './callers';
 
 const CHECKS_AT_ONCE = 10;
-/** The app gives up on a request after 15 s. */
-const PATIENCE = { longestWaitMs: 10_000, apology: 'The server is busy. Try again shortly.' };
+/** Under the 10 s that the app gives a new socket, and that a shutdown gives the open ones. */
+const PATIENCE = { longestWaitMs: 8000, apology: 'The server is busy. Try again shortly.' };
 
 /**
  * The way in for members' requests and sockets. Its few checks queue for the database behind the
@@ -14,5 +16,14 @@ const PATIENCE = { longestWaitMs: 10_000, apology: 'The server is busy. Try agai
  */
 export function createEntrance(parts: Parts<'db' | 'clock' | 'secrets'>): Authenticate {
   const inTurn = createQueue(CHECKS_AT_ONCE, PATIENCE);
-  return (accessToken) => inTurn(() => authenticate(parts, accessToken));
+
+  return async (accessToken, hasLeft) => {
+    // Before the wait, so that strangers take no place and no token expires in the queue.
+    const sessionId = sessionIdIn(parts, accessToken);
+    if (!sessionId) throw signInAgain();
+    return inTurn(() => {
+      if (hasLeft()) throw tryLater();
+      return callerOf(parts, sessionId);
+    });
+  };
 }

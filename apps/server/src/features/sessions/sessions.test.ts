@@ -1,13 +1,14 @@
 import { sessionsApi, TOKEN_STORE_HEADER } from '@td/core/api/sessions';
 import { describe, expect, test } from 'vitest';
 import { setUpServer } from '../../../test/setup';
-import { authenticate } from './callers';
 import { REFRESH_COOKIE } from './cookie';
+import { createEntrance } from './entrance';
 import { SESSION_IDLE_LIMIT_MS } from './sessions';
 
 const server = setUpServer();
 const UNAUTHORIZED = { code: 'unauthorized' };
 
+const authenticate = (token: string) => createEntrance(server)(token, () => false);
 const refresh = (refreshToken?: string) =>
   server.stranger.call(sessionsApi.refresh, { body: { refreshToken } });
 const refusedRefresh = (refreshToken?: string) =>
@@ -18,23 +19,23 @@ describe('an access token', () => {
     const member = await server.addMember();
     const token = member.accessToken();
     server.clock.advance(15 * 60_000 - 1);
-    expect(await authenticate(server, token)).toMatchObject({ id: member.id, onboarded: true });
+    expect(await authenticate(token)).toMatchObject({ id: member.id, onboarded: true });
     server.clock.advance(1);
-    await expect(authenticate(server, token)).rejects.toMatchObject(UNAUTHORIZED);
+    await expect(authenticate(token)).rejects.toMatchObject(UNAUTHORIZED);
   });
 
   test('is refused with any one character changed', async () => {
     const token = (await server.addMember()).accessToken();
     for (const [index, character] of [...token].entries()) {
       const altered = [...token].with(index, character === 'A' ? 'B' : 'A').join('');
-      await expect(authenticate(server, altered)).rejects.toMatchObject(UNAUTHORIZED);
+      await expect(authenticate(altered)).rejects.toMatchObject(UNAUTHORIZED);
     }
   });
 
   test('stops working at sign-out', async () => {
     const { id, refreshToken, accessToken } = await server.addMember();
     await server.stranger.call(sessionsApi.logout, { body: { refreshToken } });
-    await expect(authenticate(server, accessToken())).rejects.toMatchObject(UNAUTHORIZED);
+    await expect(authenticate(accessToken())).rejects.toMatchObject(UNAUTHORIZED);
     expect(server.eventsFor(id)).toEqual([{ type: 'access.changed' }]);
   });
 });
@@ -44,7 +45,7 @@ describe('a refresh token', () => {
     const member = await server.addMember();
     const session = await refresh(member.refreshToken);
     expect(session.refreshToken).not.toBe(member.refreshToken);
-    expect((await authenticate(server, session.accessToken)).id).toBe(member.id);
+    expect((await authenticate(session.accessToken)).id).toBe(member.id);
     const stored = JSON.stringify(
       await server.db.selectFrom('refreshTokens').selectAll().execute(),
     );

@@ -25,7 +25,8 @@ export interface Member extends Account, Cell {
 
 export type Caller = Member | (Account & { onboarded: false });
 
-export type Authenticate = (accessToken: string) => Promise<Caller>;
+/** It may wait for a turn, and then refuses a client that has left meanwhile. */
+export type Authenticate = (accessToken: string, hasLeft: () => boolean) => Promise<Caller>;
 
 /** Throws the refusal for a caller who lacks this access. */
 export function requireAccess(caller: Caller, access: Access): void {

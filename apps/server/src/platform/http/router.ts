@@ -78,7 +78,7 @@ export function createRouter(
       async onRequest(request) {
         if (access === 'public') return;
         const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-        const caller = await authenticate(token ?? '');
+        const caller = await authenticate(token ?? '', () => request.socket.destroyed);
         if (!options?.unmetered) countRequest(caller.id);
         requireAccess(caller, access);
         request.setDecorator('caller', caller);
