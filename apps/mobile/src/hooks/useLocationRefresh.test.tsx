@@ -45,6 +45,25 @@ it('sends a position on coming to the front, only once it is in another cell', a
   await settle();
 });
 
+it('follows a second move once 3 minutes have passed since the first', async () => {
+  const { saved } = await follow();
+  await waitFor(() => expect(saved).toHaveBeenCalledTimes(1));
+  await settle();
+  await act(async () => focusManager.setFocused(false));
+  jest.mocked(readPosition).mockResolvedValue({ lat: 48.9, lng: 2.4 });
+
+  jest.useFakeTimers();
+  await act(async () => focusManager.setFocused(true));
+  await act(() => jest.advanceTimersByTimeAsync(150_000));
+  expect(saved).toHaveBeenCalledTimes(1);
+  await act(() => jest.advanceTimersByTimeAsync(31_000));
+  jest.useRealTimers();
+
+  await waitFor(() => expect(saved).toHaveBeenCalledTimes(2));
+  expect(saved.mock.calls[1][0].body).toEqual({ lat: 48.9, lng: 2.4 });
+  await settle();
+});
+
 it('never reads the position of a member who chose a town', async () => {
   await follow(anAccount({}, { town }));
   await settle();

@@ -27,7 +27,6 @@ export function useLocationRefresh(): void {
   const follows = inFront && online && granted === true && profile.town === null;
 
   const refresh = useEffectEvent(async (signal: AbortSignal) => {
-    if (Date.now() - savedAt.current < MIN_GAP_MS) return;
     const position = await currentPosition();
     if (!position || signal.aborted || !hasMoved(profile, position)) return;
     // The phone's copy may predate a town that was chosen on another device.
@@ -39,8 +38,14 @@ export function useLocationRefresh(): void {
   useEffect(() => {
     if (!follows) return;
     const stop = new AbortController();
-    // Nobody asked for this, so a failure just waits for the next return.
-    refresh(stop.signal).catch(() => undefined);
-    return () => stop.abort();
+    const timer = setTimeout(
+      // Nobody asked for this, so a failure just waits for the next return.
+      () => void refresh(stop.signal).catch(() => undefined),
+      Math.max(0, savedAt.current + MIN_GAP_MS - Date.now()),
+    );
+    return () => {
+      clearTimeout(timer);
+      stop.abort();
+    };
   }, [follows]);
 }
