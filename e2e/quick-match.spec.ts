@@ -3,11 +3,8 @@ import { discoveryApi } from '@td/core/api/discovery';
 import { likesApi } from '@td/core/api/likes';
 import { kmAway } from '../apps/server/test/members';
 import { expectAccessible } from './support/accessibility';
-import { button, dialog, heading } from './support/locators';
+import { button, card, dialog, heading } from './support/locators';
 import { expect, test } from './support/test';
-
-const card = (page: Page, name: string) =>
-  page.getByRole('group', { name: new RegExp(`^${name}, `) });
 
 async function drag(page: Page, by: number) {
   await page.mouse.move(195, 350);

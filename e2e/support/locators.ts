@@ -13,5 +13,9 @@ export const dialog = (scope: Scope, name: string) => scope.getByRole('dialog', 
 /** A member's tile or row in a list. */
 export const tile = (scope: Scope, name: string) => button(scope, new RegExp(`^${name}, \\d+`));
 
+/** The top card of Quick Match. */
+export const card = (scope: Scope, name: string) =>
+  scope.getByRole('group', { name: new RegExp(`^${name}, `) });
+
 export const field = (scope: Scope, name: string) =>
   scope.getByRole('textbox', { name, exact: true });

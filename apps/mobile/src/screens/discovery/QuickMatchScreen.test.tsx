@@ -128,6 +128,22 @@ test("one member's waiting swipes are not sent once another has signed in", asyn
   expect(useSwipes.getState()).toEqual(useSwipes.getInitialState());
 });
 
+test('the next page is asked for while 14 cards are left', async () => {
+  const items = Array.from({ length: 15 }, (_, place) => aCard({ displayName: `N${place}` }));
+  const pages = server.on(discoveryApi.members, ({ query }) =>
+    query.cursor ? { items: [], nextCursor: null } : { items, nextCursor: 'more' },
+  );
+  server.on(likesApi.swipe, () => ({ matched: false }));
+  await renderApp(<QuickMatchScreen />);
+  await topCard('N0');
+  expect(pages).toHaveBeenCalledTimes(1);
+
+  press('Pass');
+
+  await allSent();
+  await waitFor(() => expect(pages).toHaveBeenCalledTimes(2));
+});
+
 test('offline, nothing can be decided', async () => {
   await openDeck();
 
