@@ -7,10 +7,10 @@ export interface Patience {
   apology: string;
 }
 
-type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type Queue = <Result>(task: () => Promise<Result>, places?: number) => Promise<Result>;
 
-/** Runs `size` tasks at a time, and refuses one that has waited too long for its turn. */
+/** Has `size` places, of which a task takes one unless it says so. It refuses one that waits too long. */
 export function createQueue(size: number, { longestWaitMs, apology }: Patience): Queue {
   const turns = withTimeout(new Semaphore(size), longestWaitMs, new Refusal('try_later', apology));
-  return (task) => turns.runExclusive(task);
+  return (task, places) => turns.runExclusive(task, places);
 }

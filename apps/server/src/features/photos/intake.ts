@@ -1,7 +1,8 @@
 import { photosApi } from '@td/core/api/photos';
 import { PHOTO_LIMITS } from '@td/core/rules/photos';
-import { Mutex, Semaphore, withTimeout } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import type { FastifyRequest } from 'fastify';
+import { createQueue } from '../../platform/queue';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { PhotoFiles } from './files';
 import { processPhoto } from './processing';
@@ -11,11 +12,12 @@ const FIELD = photosApi.upload.upload;
 const MAX_REQUEST_BYTES = PHOTO_LIMITS.bytes + 64 * 1024;
 const MEBIBYTE = 2 ** 20;
 const MAX_MEBIBYTES_IN_MEMORY = 24;
-const MAX_WAIT_MS = 30_000;
 
-const busy = new Refusal('try_later', 'Many photos are arriving right now. Try again shortly.');
-// Not in bytes: each release of this semaphore loops once for every unit that is free.
-const memory = withTimeout(new Semaphore(MAX_MEBIBYTES_IN_MEMORY), MAX_WAIT_MS, busy);
+// Not in bytes: each release of the queue's semaphore loops once for every place that is free.
+const inMemory = createQueue(MAX_MEBIBYTES_IN_MEMORY, {
+  longestWaitMs: 30_000,
+  apology: 'Many photos are arriving right now. Try again shortly.',
+});
 const turns = new Map<string, Mutex>();
 
 function tooLarge(): Refusal {
@@ -68,7 +70,7 @@ export async function receivePhoto(userId: string, request: FastifyRequest): Pro
   try {
     if (declaredBytes > MAX_REQUEST_BYTES) throw tooLarge();
     const mebibytes = Math.ceil(declaredBytes / MEBIBYTE);
-    return await inTurn(userId, () => memory.runExclusive(receive, mebibytes));
+    return await inTurn(userId, () => inMemory(receive, mebibytes));
   } finally {
     // Discards what is still on its way. Closing instead could cost the sender our answer.
     request.raw.unpipe().resume();
