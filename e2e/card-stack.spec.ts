@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { photoFileNames } from '../apps/server/src/features/photos/files';
 import { kmAway } from '../apps/server/test/members';
 import { button, card, heading } from './support/locators';
 import { expect, test } from './support/test';
@@ -16,7 +17,7 @@ const photoOf = (stackCard: Locator) => stackCard.locator('img').last();
 const pullTo = (page: Page, by: number) => page.mouse.move(MIDDLE.x + by, MIDDLE.y, { steps: 10 });
 
 const asDataUri = (server, key: string) =>
-  `data:image/jpeg;base64,${server.storedFiles.get(`${key}-full.jpg`).toString('base64')}`;
+  `data:image/jpeg;base64,${server.storedFiles.get(photoFileNames(key)[0]).toString('base64')}`;
 
 for (const [reducedMotion, tilt] of [
   ['no-preference', 1],

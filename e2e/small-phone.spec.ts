@@ -157,7 +157,7 @@ test('a name has AA contrast on a white photo, above a caption of many lines', a
       return (await sharp(pixel).raw().toBuffer())[0];
     };
 
-    // The photo has faded in once it shows above the name.
+    // The photo has loaded once it shows above the name.
     await expect.poll(() => greyAt(y - 20)).toBeGreaterThan(LIGHTEST_GROUND + 15);
     expect(await greyAt(y), path).toBeLessThanOrEqual(LIGHTEST_GROUND);
   }

@@ -17,6 +17,14 @@ export const aCard = (card: Partial<Card> = {}): Card => ({
   ...card,
 });
 
+export const BOGOTA = {
+  id: 1,
+  name: 'Bogotá',
+  region: null,
+  country: 'Colombia',
+  countryCode: 'CO',
+};
+
 export const VIP: Me['entitlement'] = {
   vip: true,
   plan: 'month',

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { profilesApi } from '@td/core/api/profiles';
 import { act, waitFor } from '@testing-library/react-native';
-import { anAccount } from '../../test/fixtures';
+import { anAccount, BOGOTA } from '../../test/fixtures';
 import { renderApp } from '../../test/render';
 import { server } from '../../test/server';
 import { readPosition } from '../services/location/device';
@@ -13,7 +13,6 @@ jest.mock('../services/location/device', () => ({
 }));
 
 const PARIS = { lat: 48.85661, lng: 2.35222 };
-const town = { id: 1, name: 'Bogotá', region: null, country: 'Colombia', countryCode: 'CO' };
 
 function Follower() {
   useLocationRefresh();
@@ -65,13 +64,13 @@ it('follows a second move once 3 minutes have passed since the first', async () 
 });
 
 it('never reads the position of a member who chose a town', async () => {
-  await follow(anAccount({}, { town }));
+  await follow(anAccount({}, { town: BOGOTA }));
   await settle();
   expect(readPosition).not.toHaveBeenCalled();
 });
 
 it('leaves a town that was chosen on another device', async () => {
-  const { fetched, saved } = await follow(anAccount(), anAccount({}, { town }));
+  const { fetched, saved } = await follow(anAccount(), anAccount({}, { town: BOGOTA }));
   await waitFor(() => expect(fetched).toHaveBeenCalled());
   await settle();
   expect(saved).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import { discoveryApi } from '@td/core/api/discovery';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { aCard, anAccount } from '../../../test/fixtures';
+import { aCard, anAccount, BOGOTA } from '../../../test/fixtures';
 import { renderApp } from '../../../test/render';
 import { server } from '../../../test/server';
 import {
@@ -12,8 +12,6 @@ import {
 import { OnlineScreen } from './OnlineScreen';
 
 jest.mock('../../services/location/device');
-
-const town = { id: 1, name: 'Bogotá', region: null, country: 'Colombia', countryCode: 'CO' };
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const row = (name) => screen.findByRole('button', { name: new RegExp(`^${name}, 26`) });
@@ -37,7 +35,7 @@ test('allowing location shows the list', async () => {
 
 test('once location is refused, it offers the settings or the member’s town', async () => {
   jest.mocked(openLocationSettings).mockResolvedValue(true);
-  await openWith('blocked', { town });
+  await openWith('blocked', { town: BOGOTA });
 
   await press('Open settings');
   await waitFor(() => expect(openLocationSettings).toHaveBeenCalledTimes(1));
